@@ -1,0 +1,23 @@
+import { sum } from 'd3-array';
+import { z } from 'zod';
+import { entryFields, idSchema } from '../records/fields';
+
+export const DOSE_AMOUNT = { min: 0.5, max: 99 };
+export const USUAL_RELIEVER_PUFFS = 2;
+
+export const doseSchema = z.object({
+  ...entryFields,
+  /** Absent for reliever puffs of someone who has not set up a reliever. They still count. */
+  medicineId: idSchema.optional(),
+  purpose: z.enum(['scheduled', 'relief', 'beforeExercise']),
+  /** Undoing is a status, not a deletion, so that the same dose can be taken after all. */
+  status: z.enum(['taken', 'skipped', 'undone']),
+  amount: z.number().min(DOSE_AMOUNT.min).max(DOSE_AMOUNT.max),
+});
+
+export type Dose = z.infer<typeof doseSchema>;
+
+export const isReliefTaken = (dose: Dose): boolean => dose.purpose === 'relief' && dose.status === 'taken';
+
+export const reliefPuffs = (doses: Dose[]): number =>
+  sum(doses, (dose) => (isReliefTaken(dose) ? dose.amount : 0));

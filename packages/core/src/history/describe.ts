@@ -1,0 +1,93 @@
+/** Puts an entry into words, the same for the history, the Trends table and the PDF. */
+import type { Reading } from '../readings/reading';
+import { rateReading, type ZoneHistory, type ZoneRating } from '../readings/zones';
+import {
+  isSymptomFree,
+  type Severity,
+  type SymptomScale,
+  type Symptoms,
+  symptomScales,
+} from '../symptoms/symptoms';
+import type { Wording } from '../wording/wording';
+import type { Entry } from './entry';
+
+/** What a description needs besides the entry. */
+export interface EntryContext {
+  zones: ZoneHistory;
+}
+
+export interface EntryDescription {
+  /** What was recorded: "Peak flow". */
+  title: string;
+  /** "420 L/min". Symptoms have none. */
+  value?: string;
+  rating?: ZoneRating;
+  details: string[];
+}
+
+export const describeRating = ({ zone, percent }: ZoneRating, { t, format }: Wording): string =>
+  `${t(`readings.zone.${zone}`)} · ${format.percent(percent)}`;
+
+export const describePuffs = (count: number, { t, format }: Wording): string =>
+  t('symptoms.puffs', { count, amount: format.number(count) });
+
+export const describeSeverity = (scale: SymptomScale, severity: Severity, { t }: Wording): string =>
+  t(`symptoms.${scale === 'nightWaking' ? 'waking' : 'severity'}.${severity}`);
+
+function readingDetails(reading: Reading, { t, format }: Wording): string[] {
+  const blows = reading.blows?.map((blow) => format.value(reading.type, blow)).join(' / ');
+  return [
+    ...(reading.reliever ? [t(`readings.reliever.${reading.reliever}`)] : []),
+    ...(blows ? [t('readings.blows', { values: blows })] : []),
+    ...(reading.source === 'manual' ? [] : [t(`readings.source.${reading.source}`)]),
+  ];
+}
+
+function symptomDetails(entry: Symptoms, wording: Wording): string[] {
+  const { t } = wording;
+  const details = entry.tooBreathless ? [t('symptoms.tooBreathless')] : [];
+  if (!isSymptomFree(entry)) {
+    // Beside a symptom, the answers "none" are noise; alone, they are all that the entry says.
+    const hasSymptom = symptomScales.some((scale) => entry[scale]);
+    for (const scale of symptomScales) {
+      const severity = entry[scale];
+      if (severity === undefined || (severity === 0 && hasSymptom)) continue;
+      details.push(
+        `${t(`symptoms.scale.${scale}`)}: ${describeSeverity(scale, severity, wording).toLowerCase()}`,
+      );
+    }
+    if (entry.activityLimited) details.push(t('symptoms.activityLimited'));
+    else if (entry.activityLimited === false && !hasSymptom) details.push(t('symptoms.activityNotLimited'));
+  }
+  if (entry.triggers?.length) {
+    const names = entry.triggers.map((trigger) => t(`symptoms.trigger.${trigger}`));
+    details.push(`${t('symptoms.triggers')}: ${names.join(', ')}`);
+  }
+  return details;
+}
+
+export function describeEntry(entry: Entry, context: EntryContext, wording: Wording): EntryDescription {
+  const { t, format } = wording;
+  switch (entry.kind) {
+    case 'reading':
+      return {
+        title: t(`readings.type.${entry.type}`),
+        value: format.measurement(entry.type, entry.value),
+        rating: rateReading(entry, context.zones),
+        details: readingDetails(entry, wording),
+      };
+    case 'lowReading':
+      return {
+        title: t(`readings.type.${entry.type}`),
+        value: format.measurement(entry.type, entry.value),
+        details: [t('readings.belowRange')],
+      };
+    case 'symptoms':
+      return {
+        title: t(isSymptomFree(entry) ? 'symptoms.none' : 'symptoms.title'),
+        details: symptomDetails(entry, wording),
+      };
+    case 'dose':
+      return { title: t('symptoms.reliever'), value: describePuffs(entry.amount, wording), details: [] };
+  }
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { nameSchema } from '../records/fields';
+import { type LocalDate, yearsBetween } from '../time/dates';
+import { localDateSchema } from '../time/moment';
+
+export const HEIGHT_CM = { min: 40, max: 250 };
+
+export const personSchema = z.object({
+  name: nameSchema.optional(),
+  birthDate: localDateSchema.optional(),
+  heightCm: z.int().min(HEIGHT_CM.min).max(HEIGHT_CM.max).optional(),
+});
+
+export type Person = z.infer<typeof personSchema>;
+
+/** Under 12, lower readings are accepted. Without a birth date the person counts as an adult. */
+export const isChildOn = (person: Person, date: LocalDate): boolean =>
+  person.birthDate !== undefined && yearsBetween(person.birthDate, date) < 12;

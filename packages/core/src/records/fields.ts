@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { momentFields } from '../time/moment';
+
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_NAME_LENGTH = 100;
+
+export const idSchema = z.uuid();
+export const nameSchema = z.string().max(MAX_NAME_LENGTH);
+
+/** What every line of the history has. */
+export const entryFields = {
+  ...momentFields,
+  note: z.string().max(MAX_NOTE_LENGTH).optional(),
+};
+
+/** A blank field is stored as absent. */
+export const optionalText = (typed: string): string | undefined => typed.trim() || undefined;

@@ -1,0 +1,38 @@
+/** Every kind of record. Storage, sync, backup and deletion all work from this one list. */
+import type { z } from 'zod';
+import { doseSchema } from '../doses/dose';
+import { lowReadingSchema } from '../emergency/lowReading';
+import { personSchema } from '../people/person';
+import { readingSchema } from '../readings/reading';
+import { personalBestSchema, zoneLimitsSchema } from '../readings/zones';
+import { symptomsSchema } from '../symptoms/symptoms';
+
+export interface KindDefinition {
+  /** The body's shape, with the widest ranges. Age limits and "no future times" belong to forms. */
+  schema: z.ZodObject;
+  /** The field that names the record with which this one is deleted. All go with their person too. */
+  parentField?: string;
+}
+
+export const registry = {
+  person: { schema: personSchema },
+  personalBest: { schema: personalBestSchema },
+  zoneLimits: { schema: zoneLimitsSchema },
+  reading: { schema: readingSchema },
+  lowReading: { schema: lowReadingSchema },
+  symptoms: { schema: symptomsSchema },
+  dose: { schema: doseSchema, parentField: 'medicineId' },
+} satisfies Record<string, KindDefinition>;
+
+export type Kind = keyof typeof registry;
+
+export const kinds = Object.keys(registry) as Kind[];
+
+export const definitionOf = (kind: Kind): KindDefinition => registry[kind];
+
+export type Body<K extends Kind> = z.infer<(typeof registry)[K]['schema']>;
+
+/** A record as rules and screens see it. A person's `personId` is its own `id`. */
+export type DiaryRecord<K extends Kind = Kind> = {
+  [Each in K]: Body<Each> & { kind: Each; id: string; personId: string };
+}[K];

@@ -1,0 +1,17 @@
+import type { DiaryRecord } from '../records/registry';
+import { sampleReadings } from './readings';
+import { createStory, type SampleOptions } from './story';
+import { sampleRelief, sampleSymptoms } from './symptoms';
+
+/** A believable diary that ends at `now`. The same options give the same records. */
+export function sampleDiary(options: SampleOptions): DiaryRecord[] {
+  const story = createStory(options);
+  const { personId } = story;
+  const records: DiaryRecord[] = [
+    { kind: 'person', id: personId, personId, name: 'Alex Sample', birthDate: '1988-04-17', heightCm: 172 },
+    ...sampleReadings(story),
+    ...sampleSymptoms(story),
+    ...sampleRelief(story),
+  ];
+  return records.filter((record) => !('at' in record) || record.at <= options.now);
+}

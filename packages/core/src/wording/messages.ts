@@ -1,0 +1,18 @@
+/** All text that users read, one file a subject. Each file holds both languages, with the same keys. */
+import * as common from './messages/common';
+import * as readings from './messages/readings';
+import * as symptoms from './messages/symptoms';
+
+const subjects = {
+  common,
+  readings,
+  symptoms,
+};
+
+export const languages = ['en', 'de'] as const;
+export type Language = (typeof languages)[number];
+
+export type Messages = { [Subject in keyof typeof subjects]: (typeof subjects)[Subject]['en'] };
+
+export const messagesIn = (language: Language): Messages =>
+  Object.fromEntries(Object.entries(subjects).map(([name, texts]) => [name, texts[language]])) as Messages;
