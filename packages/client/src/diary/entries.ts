@@ -1,0 +1,60 @@
+import type { EntryContext } from '@asthma-diary/core/history/describe';
+import { type Entry, entryKinds, isShown } from '@asthma-diary/core/history/entry';
+import type { DiaryRecord } from '@asthma-diary/core/records/registry';
+import { addDays, type DateRange, type LocalDate } from '@asthma-diary/core/time/dates';
+import { dateOf, wallTimeOf } from '@asthma-diary/core/time/moment';
+import type { Reader } from '../store/reader';
+import type { Store } from '../store/store';
+
+export interface StoredZones {
+  bests: DiaryRecord<'personalBest'>[];
+  limits: DiaryRecord<'zoneLimits'>[];
+}
+
+export const loadZones = async (reader: Reader, personId: string): Promise<StoredZones> => ({
+  bests: await reader.list('personalBest', { personId }),
+  limits: await reader.list('zoneLimits', { personId }),
+});
+
+export const loadEntryContext = async (reader: Reader, personId: string): Promise<EntryContext> => ({
+  zones: await loadZones(reader, personId),
+});
+
+/** Everything recorded on those days, oldest first. */
+export async function loadEntries(
+  reader: Reader,
+  personId: string,
+  range: Partial<DateRange>,
+): Promise<Entry[]> {
+  const byKind = await Promise.all(entryKinds.map((kind) => reader.list(kind, { personId, range })));
+  return (byKind.flat() as Entry[]).filter(isShown).sort((a, b) => wallTimeOf(a) - wallTimeOf(b));
+}
+
+export interface HistoryPage {
+  /** Newest first. */
+  entries: Entry[];
+  /** The last day of the next page, if there may be one. */
+  continuesAt?: LocalDate;
+}
+
+const ENTRIES_PER_PAGE = 60;
+
+/** Whole days, back from `to`, so that a page never splits one and gaps of any length cost nothing. */
+export async function loadHistoryPage(
+  reader: Reader,
+  personId: string,
+  to?: LocalDate,
+): Promise<HistoryPage> {
+  const selection = { personId, range: { to }, newest: ENTRIES_PER_PAGE };
+  const newest = (
+    await Promise.all(entryKinds.map((kind) => reader.list(kind, selection)))
+  ).flat() as Entry[];
+  const last = newest.sort((a, b) => wallTimeOf(b) - wallTimeOf(a))[ENTRIES_PER_PAGE - 1];
+  const from = last && dateOf(last);
+  const entries = await loadEntries(reader, personId, { from, to });
+  return { entries: entries.reverse(), continuesAt: from && addDays(from, -1) };
+}
+
+/** A dose is undone rather than deleted, so that its slot can still be answered. */
+export const deleteEntry = (store: Store, entry: Entry): Promise<void> =>
+  entry.kind === 'dose' ? store.save([{ ...entry, status: 'undone' }]) : store.remove([entry.id]);

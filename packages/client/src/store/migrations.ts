@@ -1,0 +1,37 @@
+import type { SqlConnection } from './database';
+
+/** `PRAGMA user_version` counts the migrations that a database has had. */
+const migrations = [
+  `CREATE TABLE records (
+     id        TEXT PRIMARY KEY,
+     kind      TEXT NOT NULL,
+     person_id TEXT NOT NULL,
+     parent_id TEXT,
+     time      INTEGER,          -- wall time, so that a range of dates is a range of this column
+     version   TEXT NOT NULL,
+     body      TEXT,             -- JSON; NULL is the deletion mark
+     dirty     INTEGER NOT NULL  -- the outbox: 1 until the server has this version
+   );
+   CREATE INDEX records_by_time ON records (kind, person_id, time) WHERE body IS NOT NULL;
+   CREATE INDEX records_by_parent ON records (parent_id, kind, time) WHERE parent_id IS NOT NULL;
+   CREATE INDEX records_outbox ON records (dirty) WHERE dirty = 1;
+   CREATE TABLE notes (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+];
+
+export class NewerDatabaseError extends Error {
+  constructor() {
+    super('This diary was written by a newer version of the app');
+  }
+}
+
+export async function migrate(connection: SqlConnection): Promise<void> {
+  // Deleted entries are overwritten in the file, not just unlinked.
+  await connection.exec('PRAGMA secure_delete = ON');
+  const [row] = await connection.all<{ user_version: number }>('PRAGMA user_version', []);
+  const applied = row?.user_version ?? 0;
+  if (applied > migrations.length) throw new NewerDatabaseError();
+  for (const [index, migration] of migrations.entries()) {
+    if (index < applied) continue;
+    await connection.exec(`BEGIN; ${migration} PRAGMA user_version = ${index + 1}; COMMIT;`);
+  }
+}
