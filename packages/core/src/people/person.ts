@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { plainUnit } from '../readings/typedValue';
 import { nameSchema } from '../records/fields';
 import { type LocalDate, yearsBetween } from '../time/dates';
 import { localDateSchema } from '../time/moment';
 
 export const HEIGHT_CM = { min: 40, max: 250 };
+export const HEIGHT_UNIT = plainUnit('cm');
 
 export const personSchema = z.object({
   name: nameSchema.optional(),

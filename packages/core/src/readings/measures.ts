@@ -10,15 +10,13 @@ interface Measure {
   min: number;
   childMin: number;
   max: number;
-  /** A value under the range may be true, and then it is an emergency. */
-  lowIsDangerous: boolean;
 }
 
 export const measures: Record<ReadingType, Measure> = {
-  pef: { unit: 'L/min', decimals: 0, min: 50, childMin: 30, max: 900, lowIsDangerous: true },
-  fev1: { unit: 'L', decimals: 2, min: 0.3, childMin: 0.2, max: 8, lowIsDangerous: false },
-  weight: { unit: 'kg', decimals: 1, min: 20, childMin: 5, max: 300, lowIsDangerous: false },
-  spo2: { unit: '%', decimals: 0, min: 70, childMin: 70, max: 100, lowIsDangerous: true },
+  pef: { unit: 'L/min', decimals: 0, min: 50, childMin: 30, max: 900 },
+  fev1: { unit: 'L', decimals: 2, min: 0.3, childMin: 0.2, max: 8 },
+  weight: { unit: 'kg', decimals: 1, min: 20, childMin: 5, max: 300 },
+  spo2: { unit: '%', decimals: 0, min: 70, childMin: 70, max: 100 },
 };
 
 export interface ValueRange {

@@ -1,4 +1,5 @@
 /** Turns what someone typed into a value, or names what is wrong with it. */
+import type { Wording } from '../wording/wording';
 import { type DisplayUnit, roundTo, type ValueRange } from './measures';
 
 /** Point and comma both mark decimals, in every language. Undefined for anything but a plain number. */
@@ -42,4 +43,16 @@ export function readTypedValue(typed: string, accepted: ValueRange, unit: Displa
   if (number < range.min) return { problem: 'tooLow', value, range };
   if (number > range.max) return { problem: 'tooHigh', value, range };
   return { value };
+}
+
+/** The stored value of a field that has passed its check. Undefined if it was left empty. */
+export function typedNumber(typed: string, unit: DisplayUnit): number | undefined {
+  const number = parseDecimal(typed);
+  return number === undefined ? undefined : unit.toStored(number);
+}
+
+export function describeValueProblem(read: ValueProblem, unit: DisplayUnit, { t, format }: Wording): string {
+  if (!('range' in read)) return t(`common.problem.${read.problem}`);
+  const max = format.withUnit(format.number(read.range.max), unit.symbol).trim();
+  return t('common.problem.range', { min: format.number(read.range.min), max });
 }

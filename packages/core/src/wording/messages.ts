@@ -1,12 +1,20 @@
 /** All text that users read, one file a subject. Each file holds both languages, with the same keys. */
 import * as common from './messages/common';
+import * as diary from './messages/diary';
+import * as emergency from './messages/emergency';
 import * as readings from './messages/readings';
+import * as settings from './messages/settings';
 import * as symptoms from './messages/symptoms';
+import * as welcome from './messages/welcome';
 
 const subjects = {
   common,
+  diary,
+  emergency,
   readings,
+  settings,
   symptoms,
+  welcome,
 };
 
 export const languages = ['en', 'de'] as const;

@@ -32,7 +32,7 @@ export const de: typeof en = {
   source: { manual: 'Eingetippt', device: 'Gerät', simulated: 'Simuliertes Gerät', import: 'Importiert' },
   reliever: { before: 'Vor Bedarfsspray', after: 'Nach Bedarfsspray' },
   personalBest: 'Persönlicher Bestwert',
-  best: 'Bestwert {{value}}',
+  best: 'Best. {{value}}',
   blows: 'Versuche: {{values}}',
   belowRange: 'Unter dem Messbereich, als echt bestätigt',
   add: 'Wert eintragen',

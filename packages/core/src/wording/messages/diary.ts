@@ -1,0 +1,72 @@
+export const en = {
+  empty: 'No readings yet – add your first',
+  todaysReadings: 'Today’s readings',
+  noPeakFlowToday: 'No peak flow yet today',
+  lastPeakFlow: 'Last: {{value}} · {{when}}',
+  setBest: 'Add your personal best to see zones',
+  todaysEntries: 'Today’s entries',
+  history: 'History',
+  historyEmpty: 'Nothing recorded yet',
+  historyEmptyBody: 'Readings, symptoms and doses will all be listed here.',
+  gone: 'This entry no longer exists',
+  deleteEntry: 'Delete this entry?',
+  deleteEntryBody: 'This cannot be undone.',
+  sample: { title: 'Sample diary', body: 'Made-up entries, kept apart from your own.', leave: 'Leave' },
+  storage: {
+    title: 'This browser may clear your diary',
+    body: 'It has not agreed to keep the data when space runs low. Bookmarking or installing this page usually changes that.',
+    ok: 'OK',
+  },
+  otherTab: {
+    title: 'The diary is open in another tab',
+    body: 'Close that tab, and the diary will open here.',
+  },
+  failed: {
+    title: 'Your diary could not be opened',
+    body: 'Nothing has been changed or deleted. Close the app, open it again, and check that the device has free space.',
+    newer: 'It was written by a newer version of the app. Update the app to open it.',
+    noStorage: 'This browser gives the page no storage. Allow site data, and open the app over HTTPS.',
+    startOver: 'Delete it and start again',
+  },
+  crashed: { title: 'Something went wrong', body: 'Everything that you saved is still there.' },
+  notFound: { title: 'This page does not exist', home: 'Go to Home' },
+};
+
+export const de: typeof en = {
+  empty: 'Noch keine Messwerte – tragen Sie den ersten ein',
+  todaysReadings: 'Messwerte von heute',
+  noPeakFlowToday: 'Heute noch kein Peak-Flow',
+  lastPeakFlow: 'Zuletzt: {{value}} · {{when}}',
+  setBest: 'Bestwert eintragen, um Zonen zu sehen',
+  todaysEntries: 'Einträge von heute',
+  history: 'Alle Einträge',
+  historyEmpty: 'Noch nichts eingetragen',
+  historyEmptyBody: 'Hier stehen später alle Messwerte, Beschwerden und Einnahmen.',
+  gone: 'Diesen Eintrag gibt es nicht mehr',
+  deleteEntry: 'Diesen Eintrag löschen?',
+  deleteEntryBody: 'Das lässt sich nicht rückgängig machen.',
+  sample: {
+    title: 'Beispiel-Tagebuch',
+    body: 'Erfundene Einträge, getrennt von Ihren eigenen.',
+    leave: 'Verlassen',
+  },
+  storage: {
+    title: 'Dieser Browser könnte Ihr Tagebuch löschen',
+    body: 'Er hat nicht zugesagt, die Daten bei Platzmangel zu behalten. Meist hilft es, die Seite zu installieren oder ein Lesezeichen zu setzen.',
+    ok: 'OK',
+  },
+  otherTab: {
+    title: 'Das Tagebuch ist in einem anderen Tab geöffnet',
+    body: 'Schließen Sie den anderen Tab, dann öffnet es sich hier.',
+  },
+  failed: {
+    title: 'Ihr Tagebuch ließ sich nicht öffnen',
+    body: 'Nichts wurde geändert oder gelöscht. Schließen Sie die App, öffnen Sie sie erneut und prüfen Sie den freien Speicher.',
+    newer: 'Es stammt aus einer neueren Version der App. Aktualisieren Sie die App, um es zu öffnen.',
+    noStorage:
+      'Dieser Browser gibt der Seite keinen Speicher. Erlauben Sie Websitedaten und öffnen Sie die App über HTTPS.',
+    startOver: 'Löschen und neu beginnen',
+  },
+  crashed: { title: 'Etwas ist schiefgegangen', body: 'Alles, was Sie gespeichert haben, ist noch da.' },
+  notFound: { title: 'Diese Seite gibt es nicht', home: 'Zur Startseite' },
+};

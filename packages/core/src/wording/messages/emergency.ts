@@ -1,0 +1,63 @@
+export const en = {
+  link: 'Emergency',
+  title: 'Asthma attack',
+  followPlan: 'If your doctor gave you a plan, follow it first.',
+  steps: {
+    sit: 'Sit upright and rest your arms on something.',
+    reliever: 'Use your reliever inhaler as you were shown.',
+    breathe: 'Breathe out slowly through pursed lips.',
+  },
+  callWhen: 'Call {{number}} now if',
+  signs: {
+    noRelief: 'your reliever does not help, or you have none',
+    speech: 'you cannot finish a sentence',
+    blue: 'your lips or fingers turn blue or grey',
+    exhausted: 'you are exhausted, drowsy or confused',
+    doubt: 'it is getting worse, or you are in doubt',
+  },
+  afterwards: 'Even if it passes, contact your doctor today.',
+  call: 'Call {{number}}',
+  cannotCall: 'This device cannot make calls. Dial {{number}} on a phone.',
+  card: {
+    title: 'Follow your emergency plan / contact your doctor',
+    open: 'Emergency help',
+    dismiss: 'Dismiss',
+    redZone: 'Peak flow {{value}}, in the red zone',
+    lowSpo2: 'SpO₂ {{value}}',
+    belowRange: '{{type}} {{value}}, below the measuring range',
+    severeBreathlessness: 'Severe breathlessness',
+    tooBreathless: 'Too breathless to measure',
+  },
+};
+
+export const de: typeof en = {
+  link: 'Notfall',
+  title: 'Asthmaanfall',
+  followPlan: 'Wenn Sie einen ärztlichen Plan haben, folgen Sie zuerst ihm.',
+  steps: {
+    sit: 'Setzen Sie sich aufrecht hin und stützen Sie die Arme ab.',
+    reliever: 'Nehmen Sie Ihr Bedarfsspray, wie es Ihnen gezeigt wurde.',
+    breathe: 'Atmen Sie langsam durch die fast geschlossenen Lippen aus.',
+  },
+  callWhen: 'Rufen Sie sofort {{number}} an, wenn',
+  signs: {
+    noRelief: 'das Spray nicht hilft oder Sie keines haben',
+    speech: 'Sie keinen ganzen Satz sprechen können',
+    blue: 'Lippen oder Finger blau oder grau werden',
+    exhausted: 'Sie erschöpft, schläfrig oder verwirrt sind',
+    doubt: 'es schlimmer wird oder Sie unsicher sind',
+  },
+  afterwards: 'Auch wenn es vorübergeht: Holen Sie noch heute ärztlichen Rat.',
+  call: '{{number}} anrufen',
+  cannotCall: 'Dieses Gerät kann nicht telefonieren. Wählen Sie {{number}} auf einem Telefon.',
+  card: {
+    title: 'Folgen Sie Ihrem Notfallplan / holen Sie ärztlichen Rat',
+    open: 'Notfallhilfe',
+    dismiss: 'Ausblenden',
+    redZone: 'Peak-Flow {{value}}, in der roten Zone',
+    lowSpo2: 'SpO₂ {{value}}',
+    belowRange: '{{type}} {{value}}, unter dem Messbereich',
+    severeBreathlessness: 'Starke Atemnot',
+    tooBreathless: 'Zu atemlos zum Messen',
+  },
+};
