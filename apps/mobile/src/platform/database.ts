@@ -1,0 +1,24 @@
+import type { Databases } from '@asthma-diary/client/diary/openDiary';
+import type { SqlValue } from '@asthma-diary/client/store/database';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { unlockDatabase } from './databaseAccess';
+
+const fileOf = (name: string) => `${name}.db`;
+
+export const databases: Databases = {
+  async connect(name) {
+    const database = await openDatabaseAsync(fileOf(name));
+    await unlockDatabase(database);
+    return {
+      exec: (sql) => database.execAsync(sql),
+      all: <Row>(sql: string, params: SqlValue[]) => database.getAllAsync<Row>(sql, params),
+      close: () => database.closeAsync(),
+    };
+  },
+
+  async erase(name) {
+    // Phones refuse to delete a database that does not exist, and opening one creates it.
+    await (await openDatabaseAsync(fileOf(name))).closeAsync();
+    await deleteDatabaseAsync(fileOf(name));
+  },
+};

@@ -1,0 +1,8 @@
+/** Screen readers pronounce the page by this. */
+export function setPageLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
+
+export function setPageTitle(title: string): void {
+  document.title = title;
+}

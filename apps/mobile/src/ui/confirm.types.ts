@@ -1,0 +1,7 @@
+export interface Question {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  destructive?: boolean;
+}

@@ -1,0 +1,106 @@
+/** Every form: Save stays above the keyboard, saves once, says when it failed, and input is never dropped unasked. */
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import Trash from 'lucide-react-native/icons/trash';
+import { createContext, type ReactNode, useRef } from 'react';
+import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
+import { Button } from '../Button';
+import { confirm } from '../confirm';
+import { ErrorText } from '../Field';
+import { Column } from '../layout';
+import { goBack } from '../navigation';
+import { Screen, type ScreenProps } from '../Screen';
+import { useAction, useConfirmDeletion } from '../useAction';
+import { useWording } from '../wording';
+
+/** Throw it from `onSave` to refuse the form as a whole, with this message above the button. */
+export class Refusal extends Error {}
+
+/** Lets the keyboard's return key save. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
+/** Leaves by another way than Save, without the question about unsaved input. */
+export const LeaveContext = createContext((go: () => void) => go());
+
+interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'list'> {
+  form: UseFormReturn<Values>;
+  onSave(values: Values): Promise<unknown>;
+  saveLabel?: string;
+  /** Where to go once saved or deleted. Back, unless given. */
+  onDone?(): void;
+  /** Adds Delete, after this question. */
+  deletion?: { title: string; body: string; remove(): Promise<unknown> };
+  children: ReactNode;
+}
+
+function useDiscardQuestion(isDirty: boolean, finished: { current: boolean }) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  usePreventRemove(isDirty, async ({ data }) => {
+    const agreed =
+      finished.current ||
+      (await confirm({
+        title: t('common.discard.title'),
+        body: t('common.discard.body'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.keep'),
+        destructive: true,
+      }));
+    if (agreed) navigation.dispatch(data.action);
+  });
+}
+
+export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
+  const { form, onSave, saveLabel, onDone = goBack, deletion, footer, children, ...screen } = props;
+  const { t } = useWording();
+  const confirmDeletion = useConfirmDeletion();
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const saving = useRef(false);
+  const finished = useRef(false);
+  useDiscardQuestion(isDirty, finished);
+
+  function leave(go: () => void) {
+    finished.current = true;
+    go();
+  }
+
+  const submit = form.handleSubmit(async (values) => {
+    if (saving.current) return;
+    saving.current = true;
+    try {
+      await onSave(values);
+      leave(onDone);
+    } catch (error) {
+      saving.current = false;
+      form.setError('root', { message: error instanceof Refusal ? error.message : t('common.notSaved') });
+    }
+  });
+
+  const remove = useAction(async () => {
+    if (!deletion || !(await confirmDeletion(deletion.title, deletion.body))) return;
+    await deletion.remove();
+    leave(onDone);
+  });
+
+  return (
+    <Screen
+      {...screen}
+      footer={
+        <>
+          <ErrorText message={errors.root?.message} />
+          <Button label={saveLabel ?? t('common.save')} onPress={submit} busy={isSubmitting} />
+          {footer}
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <SubmitContext value={submit}>
+          <LeaveContext value={leave}>
+            <Column gap="l">{children}</Column>
+          </LeaveContext>
+        </SubmitContext>
+      </FormProvider>
+      {deletion && <Button look="destructive" icon={Trash} label={t('common.delete')} onPress={remove.run} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+/** A screen opened by a link, a notification or a reload has nothing behind it but Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
