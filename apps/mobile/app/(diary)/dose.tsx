@@ -1,0 +1,1 @@
+export { DoseEditor as default } from '@/features/doses/DoseForm';

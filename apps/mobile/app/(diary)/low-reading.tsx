@@ -1,0 +1,1 @@
+export { LowReadingEditor as default } from '@/features/readings/LowReadingForm';

@@ -1,0 +1,1 @@
+export { PersonalBestEditor as default } from '@/features/zones/PersonalBestForm';

@@ -1,0 +1,1 @@
+export { PersonalBestScreen as default } from '@/features/zones/PersonalBestScreen';

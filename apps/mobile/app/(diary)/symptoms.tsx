@@ -1,0 +1,1 @@
+export { SymptomsEditor as default } from '@/features/symptoms/SymptomsForm';

@@ -1,0 +1,1 @@
+export { ZoneLimitsEditor as default } from '@/features/zones/ZoneLimitsForm';

@@ -1,0 +1,1 @@
+export { ZoneLimitsScreen as default } from '@/features/zones/ZoneLimitsScreen';

@@ -1,0 +1,38 @@
+import type { Store } from '@asthma-diary/client/store/store';
+import type { DiaryRecord } from '@asthma-diary/core/records/registry';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { createContext, useContext } from 'react';
+import { DIARY_QUERIES } from './diaries';
+
+export interface Diary {
+  store: Store;
+  person: DiaryRecord<'person'>;
+  personId: string;
+  isSample: boolean;
+}
+
+export const DiaryContext = createContext<Diary | undefined>(undefined);
+
+export function useDiary(): Diary {
+  const diary = useContext(DiaryContext);
+  if (!diary) throw new Error('This screen belongs under app/(diary)');
+  return diary;
+}
+
+/**
+ * Reads from the open diary, and again after every write. A screen in the background reads only once it
+ * is in front again, so saving costs the same however many are open. `key` names all that `load` uses.
+ */
+export function useDiaryQuery<Data>(key: unknown[], load: (diary: Diary) => Promise<Data>) {
+  const diary = useDiary();
+  return useQuery({
+    queryKey: [DIARY_QUERIES, diary.personId, ...key],
+    queryFn: () => load(diary),
+    subscribed: useIsFocused(),
+    // While the key changes the old answer stays up, unless it was another person's.
+    placeholderData: (previous, query) =>
+      query?.queryKey[1] === diary.personId ? keepPreviousData(previous) : undefined,
+    gcTime: 60_000,
+  });
+}

@@ -1,0 +1,69 @@
+import { loadToday, type Today } from '@asthma-diary/client/diary/today';
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import { Button, SideBySide } from '@/ui/Button';
+import { useNow, useToday } from '@/ui/clock';
+import { Loaded } from '@/ui/Loaded';
+import { Section } from '@/ui/layout';
+import { Row, RowGroup } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { useWording } from '@/ui/wording';
+import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
+import { useDiaryQuery } from '../diary/useDiary';
+import { RelieverButton } from '../doses/RelieverButton';
+import { DangerCard } from '../emergency/DangerCard';
+import { EmergencyLink } from '../emergency/EmergencyLink';
+import { EntryRow } from '../history/EntryRow';
+import { NoSymptomsButton } from '../symptoms/NoSymptomsButton';
+import { TodayCard } from './TodayCard';
+
+function Actions({ today }: { today: Today }) {
+  const { t } = useWording();
+  return (
+    <>
+      <SideBySide>
+        <Button label={t('readings.add')} onPress={() => router.navigate('/reading')} />
+        <Button look="tinted" label={t('symptoms.log')} onPress={() => router.navigate('/symptoms')} />
+      </SideBySide>
+      <SideBySide>
+        <RelieverButton />
+        {!today.entries.some(({ kind }) => kind === 'symptoms') && <NoSymptomsButton />}
+      </SideBySide>
+    </>
+  );
+}
+
+function TodaysEntries({ today }: { today: Today }) {
+  const { t } = useWording();
+  const rows = (
+    <RowGroup>
+      {[...today.entries].reverse().map((entry) => (
+        <EntryRow key={entry.id} entry={entry} context={today.context} />
+      ))}
+      <Row icon={History} title={t('diary.history')} onPress={() => router.navigate('/history')} />
+    </RowGroup>
+  );
+  return today.entries.length > 0 ? <Section title={t('diary.todaysEntries')}>{rows}</Section> : rows;
+}
+
+export function HomeScreen() {
+  const { t, format } = useWording();
+  const date = useToday();
+  const query = useDiaryQuery(['today', useNow()], ({ store, personId }) => loadToday(store, personId));
+  return (
+    <Screen top title={t('common.today')} subtitle={format.date(date, 'long')} action={<EmergencyLink />}>
+      <Loaded query={query}>
+        {(today) => (
+          <>
+            {today.dangers.length > 0 && <DangerCard dangers={today.dangers} />}
+            <SampleNotice />
+            <TodayCard today={today} />
+            <Actions today={today} />
+            <TodaysEntries today={today} />
+            <StorageNotice dismissible />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/Button';
+import { ErrorText } from '@/ui/Field';
+import { Column } from '@/ui/layout';
+import { Row, RowGroup } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { CheckRow } from '@/ui/toggles';
+import { useAction } from '@/ui/useAction';
+import { useWording } from '@/ui/wording';
+import { diaries, useOpenDiary } from '../diary/diaries';
+import { StartUpGate } from '../diary/StartUpGate';
+import { EmergencyLink } from '../emergency/EmergencyLink';
+import { setPreferences, usePreferences } from '../shell/preferences';
+import { Logo } from './Logo';
+
+const SAMPLE_DAYS = { usual: 365, max: 3660 };
+
+/** `?sampleDays=3650` gives a ten-year sample, as the benchmarks use. */
+function useSampleDays(): number {
+  const asked = Number.parseInt(useLocalSearchParams<{ sampleDays?: string }>().sampleDays ?? '', 10);
+  return asked > 0 ? Math.min(asked, SAMPLE_DAYS.max) : SAMPLE_DAYS.usual;
+}
+
+function Welcome() {
+  const { t, language } = useWording();
+  const accepted = usePreferences((preferences) => preferences.disclaimerAcceptedAt !== undefined);
+  const [refused, setRefused] = useState(false);
+  const days = useSampleDays();
+  const enter = useAction((open: () => Promise<void>) => open());
+  const afterDisclaimer = (go: () => void) => () => (accepted ? go() : setRefused(true));
+
+  if (useOpenDiary().status !== 'closed') return <Redirect href="/" />;
+  return (
+    <Screen top title={t('common.appName')} action={<EmergencyLink />}>
+      <Column gap="xl" style={styles.intro}>
+        <View style={styles.logo}>
+          <Logo size={96} />
+        </View>
+        <Text variant="section" centered>
+          {t('welcome.tagline')}
+        </Text>
+      </Column>
+      <RowGroup>
+        <Row title={t('welcome.disclaimer.short')} />
+        <CheckRow
+          title={t('welcome.disclaimer.accept')}
+          checked={accepted}
+          onChange={(checked) => setPreferences({ disclaimerAcceptedAt: checked ? Date.now() : undefined })}
+        />
+      </RowGroup>
+      <ErrorText message={refused && !accepted ? t('welcome.disclaimer.needed') : undefined} />
+      <Button
+        label={t('welcome.withoutAccount')}
+        busy={enter.busy}
+        onPress={afterDisclaimer(() => enter.run(() => diaries.open('local')))}
+      />
+      <Button
+        look="plain"
+        label={t('welcome.sample')}
+        busy={enter.busy}
+        onPress={() => enter.run(() => diaries.openSample({ days, language }))}
+      />
+    </Screen>
+  );
+}
+
+export const WelcomeScreen = () => (
+  <StartUpGate>
+    <Welcome />
+  </StartUpGate>
+);
+
+const styles = StyleSheet.create({
+  intro: { paddingVertical: space.xl, paddingHorizontal: space.s },
+  logo: { alignItems: 'center' },
+});
