@@ -1,7 +1,16 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { createProxyMiddleware } = require('http-proxy-middleware');
 
 const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
+
+// Under `npm run dev`, the app and the API share one origin, as they do when deployed.
+if (process.env.API_PORT) {
+  const target = `http://127.0.0.1:${process.env.API_PORT}`;
+  const api = createProxyMiddleware({ target, pathFilter: '/api/' });
+  config.server.enhanceMiddleware = (metro) => (request, response, next) =>
+    api(request, response, () => metro(request, response, next));
+}
 
 module.exports = config;

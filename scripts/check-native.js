@@ -1,0 +1,95 @@
+/** The phone builds, as far as they go without a platform SDK: Hermes bytecode and the generated manifests. */
+import assert from 'node:assert/strict';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { appFolder, expo, root } from './run.js';
+
+const ANDROID_PERMISSIONS = [
+  'INTERNET',
+  'ACCESS_NETWORK_STATE', // to sync on reconnecting
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED', // reminders outlive a restart
+].map((name) => `android.permission.${name}`);
+/** @type {string[]} */
+const IOS_USAGE_TEXTS = [];
+/** Asked for by the development client, whose build phase removes it from release builds. */
+const IOS_DEVELOPMENT_ONLY = ['NSLocalNetworkUsageDescription'];
+
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
+function checkBytecode() {
+  const folder = mkdtempSync(join(tmpdir(), 'asthma-diary-native-'));
+  expo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', folder]);
+  const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
+  for (const platform of ['ios', 'android']) {
+    const bundle = readFileSync(join(folder, fileMetadata[platform].bundle));
+    assert.equal(bundle.toString('hex', 0, 8), HERMES_MAGIC, `the ${platform} bundle is not Hermes bytecode`);
+  }
+  rmSync(folder, { recursive: true });
+}
+
+/** @param {string} manifest */
+const permissionsIn = (manifest) =>
+  [
+    ...manifest.replace(/<!--.*?-->/gs, '').matchAll(/<uses-permission[^>]*android:name="([^"]+)"[^>]*>/g),
+  ].map(([tag, name]) => ({
+    name,
+    removed: tag.includes('tools:node="remove"'),
+  }));
+
+/** Gradle merges these into the app's manifest. */
+function libraryManifests() {
+  const { packages } = JSON.parse(readFileSync(join(root, 'package-lock.json'), 'utf8'));
+  return Object.keys(packages)
+    .map((path) => join(root, path, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync);
+}
+
+function checkAndroid() {
+  const manifest = readFileSync(join(appFolder, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
+  const own = permissionsIn(manifest);
+  const fromLibraries = libraryManifests().flatMap((path) => permissionsIn(readFileSync(path, 'utf8')));
+  const removed = own.filter((permission) => permission.removed).map(({ name }) => name);
+  const asked = new Set(
+    [...own, ...fromLibraries].map(({ name }) => name).filter((name) => !removed.includes(name)),
+  );
+  assert.deepEqual([...asked].sort(), [...ANDROID_PERMISSIONS].sort());
+  assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(readFileSync(join(appFolder, 'android/gradle.properties'), 'utf8'), /useSQLCipher=true/);
+}
+
+function checkIos() {
+  const ios = join(appFolder, 'ios');
+  const target = join(
+    ios,
+    String(readdirSync(ios).find((name) => existsSync(join(ios, name, 'Info.plist')))),
+  );
+  const texts = readFileSync(join(target, 'Info.plist'), 'utf8').match(/NS\w+UsageDescription/g) ?? [];
+  assert.deepEqual(
+    texts.filter((key) => !IOS_DEVELOPMENT_ONLY.includes(key)).sort(),
+    [...IOS_USAGE_TEXTS].sort(),
+  );
+  assert.match(readFileSync(join(target, 'AppDelegate.swift'), 'utf8'), /isExcludedFromBackup = true/);
+  assert.match(readFileSync(join(ios, 'Podfile.properties.json'), 'utf8'), /useSQLCipher": "true"/);
+}
+
+function checkManifests() {
+  const generated = ['ios', 'android'].map((name) => join(appFolder, name));
+  const ours = generated.filter((folder) => !existsSync(folder));
+  // Prebuild adds scripts to the package file.
+  const packageFile = join(appFolder, 'package.json');
+  const packageText = readFileSync(packageFile);
+  try {
+    expo(['prebuild', '--no-install']);
+    checkAndroid();
+    checkIos();
+  } finally {
+    writeFileSync(packageFile, packageText);
+    for (const folder of ours) rmSync(folder, { recursive: true, force: true });
+  }
+}
+
+checkManifests();
+checkBytecode();
+console.log('The iOS and Android bundles compile, and the manifests ask for the listed permissions only.');
