@@ -22,6 +22,7 @@ export interface EntryDescription {
   /** "420 L/min". Symptoms have none. */
   value?: string;
   rating?: ZoneRating;
+  source?: string;
   details: string[];
 }
 
@@ -39,7 +40,6 @@ function readingDetails(reading: Reading, { t, format }: Wording): string[] {
   return [
     ...(reading.reliever ? [t(`readings.reliever.${reading.reliever}`)] : []),
     ...(blows ? [t('readings.blows', { values: blows })] : []),
-    ...(reading.source === 'manual' ? [] : [t(`readings.source.${reading.source}`)]),
   ];
 }
 
@@ -74,6 +74,7 @@ export function describeEntry(entry: Entry, context: EntryContext, wording: Word
         title: t(`readings.type.${entry.type}`),
         value: format.measurement(entry.type, entry.value),
         rating: rateReading(entry, context.zones),
+        source: t(`readings.source.${entry.source}`),
         details: readingDetails(entry, wording),
       };
     case 'lowReading':

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { messagesIn } from './messages';
 import { createWording } from './wording';
 
@@ -30,3 +30,10 @@ test.each(['<b>&"', '$t(common.save)', '{{max}}', '$&'])(
     expect(t('common.problem.range', { min: text, max: 9 })).toBe(`Enter a value between ${text} and 9.`);
   },
 );
+
+test('plurals work without Intl.PluralRules, which phones lack', ({ onTestFinished }) => {
+  vi.stubGlobal('Intl', Object.create(Intl, { PluralRules: { value: undefined } }));
+  onTestFinished(() => void vi.unstubAllGlobals());
+  const { t } = createWording({ language: 'de', weightUnit: 'kg' });
+  expect([1, 2].map((count) => t('symptoms.puffs', { count, amount: count }))).toEqual(['1 Hub', '2 Hübe']);
+});

@@ -3,8 +3,10 @@ import * as common from './messages/common';
 import * as diary from './messages/diary';
 import * as emergency from './messages/emergency';
 import * as readings from './messages/readings';
+import * as report from './messages/report';
 import * as settings from './messages/settings';
 import * as symptoms from './messages/symptoms';
+import * as trends from './messages/trends';
 import * as welcome from './messages/welcome';
 
 const subjects = {
@@ -12,8 +14,10 @@ const subjects = {
   diary,
   emergency,
   readings,
+  report,
   settings,
   symptoms,
+  trends,
   welcome,
 };
 

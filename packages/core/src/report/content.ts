@@ -1,0 +1,39 @@
+/** What goes into the doctor's PDF. */
+import type { EntryContext } from '../history/describe';
+import type { Entry } from '../history/entry';
+import type { Person } from '../people/person';
+import { readingTypes } from '../readings/measures';
+import { addDays, type DateRange, dayCount, type LocalDate, lastDays, yearsBetween } from '../time/dates';
+
+export const reportTopics = [...readingTypes, 'symptoms', 'medicines'] as const;
+export type ReportTopic = (typeof reportTopics)[number];
+
+export interface ReportChoice {
+  range: DateRange;
+  topics: ReportTopic[];
+}
+
+export interface ReportContent extends ReportChoice {
+  person: Person;
+  context: EntryContext;
+  /** Oldest first, and only of the chosen topics: what was left out is in no figure either. */
+  entries: Entry[];
+  /** The same, for the period of equal length before. */
+  entriesBefore: Entry[];
+  madeOn: LocalDate;
+  isSample?: boolean;
+}
+
+export function topicOf(entry: Entry): ReportTopic {
+  if (entry.kind === 'symptoms') return 'symptoms';
+  return entry.kind === 'dose' ? 'medicines' : entry.type;
+}
+
+export const periodBefore = (range: DateRange): DateRange =>
+  lastDays(dayCount(range), addDays(range.from, -1));
+
+/** A range may run from a date to the same date a year later. */
+export function rangeProblem({ from, to }: DateRange): 'reversed' | 'tooLong' | undefined {
+  if (to < from) return 'reversed';
+  return yearsBetween(from, addDays(to, -1)) >= 1 ? 'tooLong' : undefined;
+}

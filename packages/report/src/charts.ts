@@ -1,0 +1,67 @@
+import { drawChart, grainOf, type Panel } from '@asthma-diary/core/chart/chart';
+import { readingPanel } from '@asthma-diary/core/chart/readingPanel';
+import { reliefPanel, symptomPanels } from '@asthma-diary/core/chart/symptomPanels';
+import { summariseReadings } from '@asthma-diary/core/figures/summaries';
+import type { ReportContent } from '@asthma-diary/core/report/content';
+import type { Wording } from '@asthma-diary/core/wording/wording';
+import { drawScene } from './drawScene';
+import { type Sheet, textStyles } from './sheet';
+import { readingsOf } from './summary';
+
+const FONT_SIZE = 7.5;
+
+function writeChart(
+  sheet: Sheet,
+  title: string,
+  panels: Panel[],
+  { range }: ReportContent,
+  wording: Wording,
+): void {
+  const scene = drawChart({ range, width: sheet.width, fontSize: FONT_SIZE, wording }, panels);
+  sheet.heading(title, scene.height);
+  drawScene(sheet, scene);
+}
+
+/** Peak flow, symptoms and reliever on one time axis. */
+export function writeCourse(sheet: Sheet, content: ReportContent, wording: Wording): void {
+  const { entries, context, range } = content;
+  const { t } = wording;
+  const readings = readingsOf(entries, 'pef');
+  const has = {
+    flow: readings.length > 0,
+    symptoms: entries.some(({ kind }) => kind === 'symptoms'),
+    doses: entries.some(({ kind }) => kind === 'dose'),
+  };
+  const panels = [
+    ...(has.flow
+      ? [readingPanel({ type: 'pef', readings, zones: context.zones, markEvenings: true }, 19)]
+      : []),
+    ...(has.symptoms ? symptomPanels(entries, 3.2) : []),
+    ...(has.doses ? [reliefPanel(entries, 3.8)] : []),
+  ];
+  if (panels.length === 0) return;
+  writeChart(
+    sheet,
+    has.flow ? `${t('readings.type.pef')} (L/min)` : t('report.course'),
+    panels,
+    content,
+    wording,
+  );
+  const legend = [
+    has.flow && `${t(`trends.legend.${grainOf(range)}`)} ${t('report.evenings')}`,
+    has.flow && context.zones.bests.length > 0 && t('trends.legend.best'),
+    has.symptoms && t('trends.legend.symptoms'),
+  ];
+  sheet.paragraph(legend.filter(Boolean).join(' '), textStyles.small);
+  sheet.y += 6;
+}
+
+export function writeOtherCharts(sheet: Sheet, content: ReportContent, wording: Wording): void {
+  const { zones } = content.context;
+  for (const type of ['fev1', 'spo2', 'weight'] as const) {
+    const readings = readingsOf(content.entries, type);
+    if (readings.length === 0) continue;
+    const title = `${wording.t(`readings.type.${type}`)} – ${summariseReadings(type, readings, zones, wording)}`;
+    writeChart(sheet, title, [readingPanel({ type, readings, zones }, 13)], content, wording);
+  }
+}
