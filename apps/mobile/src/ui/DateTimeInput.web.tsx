@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { useInputStyles } from './Field';
-import { fontOf, MIN_TARGET, useTheme } from './theme';
+import { fontOf, MIN_TARGET, SYSTEM_FONT, useTheme } from './theme';
 
 export function DateTimeInput({ mode, label, value, onChange, invalid }: DateTimeInputProps) {
   const { colors, textScale, scheme } = useTheme();
@@ -26,7 +26,7 @@ export function DateTimeInput({ mode, label, value, onChange, invalid }: DateTim
           background: 'none',
           color: colors.text,
           colorScheme: scheme,
-          fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+          fontFamily: SYSTEM_FONT,
           fontSize: fontOf('body', textScale).fontSize,
         }}
       />

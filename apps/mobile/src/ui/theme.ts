@@ -66,6 +66,10 @@ export const typeStyles = {
   caption: { size: 13, line: 18, weight: '400', maxScale: 2 },
 } as const;
 
+/** For the few web elements that React Native does not style. */
+export const SYSTEM_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export type TypeStyle = keyof typeof typeStyles;
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, xxxl: 48 };

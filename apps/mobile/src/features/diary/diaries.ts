@@ -1,8 +1,11 @@
 /** Opens the diary at start, and keeps the screens' queries in step with it. */
+
 import { createDiaries, type OpenDiary } from '@asthma-diary/client/diary/openDiary';
 import { randomUUID } from 'expo-crypto';
 import { create, useStore } from 'zustand';
 import { databases } from '@/platform/database';
+import { removeHandedOverFiles } from '@/platform/handOver';
+import { keepAppOffline } from '@/platform/offline';
 import { claimStorage } from '@/platform/storage';
 import { setPreferences, usePreferences } from '../shell/preferences';
 import { queryClient } from '../shell/queryClient';
@@ -17,6 +20,7 @@ export const diaries = createDiaries(databases, () => ({
 
 diaries.state.subscribe((diary) => {
   queryClient.removeQueries({ queryKey: [DIARY_QUERIES] });
+  removeHandedOverFiles();
   setPreferences({ lastDiary: diary.status === 'closed' ? undefined : diary.name });
   if (diary.status === 'open') diary.store.subscribe(refreshScreens);
 });
@@ -40,6 +44,7 @@ export async function startUp(): Promise<void> {
   } catch {
     return useStartUp.setState('noStorage');
   }
+  void keepAppOffline();
   // The other tab may have changed them while this one waited.
   await usePreferences.persist.rehydrate();
   const { lastDiary } = usePreferences.getState();

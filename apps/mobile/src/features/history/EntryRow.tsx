@@ -1,6 +1,5 @@
 import { describeEntry, type EntryContext } from '@asthma-diary/core/history/describe';
 import type { Entry, EntryKind } from '@asthma-diary/core/history/entry';
-import { dateOf } from '@asthma-diary/core/time/moment';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
@@ -23,16 +22,14 @@ const editors: Record<EntryKind, string> = {
 interface Props {
   entry: Entry;
   context: EntryContext;
-  /** For lists without a heading for each day. */
-  withDate?: boolean;
 }
 
 /** One entry in any list. A tap opens its form, where it can be edited or deleted. */
-export const EntryRow = memo(function EntryRow({ entry, context, withDate }: Props) {
+export const EntryRow = memo(function EntryRow({ entry, context }: Props) {
   const wording = useWording();
   const { format } = wording;
-  const { title, value, rating, details } = describeEntry(entry, context, wording);
-  const time = format.time(entry);
+  const { title, value, rating, source, details } = describeEntry(entry, context, wording);
+  const facts = entry.kind === 'reading' && entry.source !== 'manual' ? [...details, source] : details;
   return (
     <Touchable
       style={rowStyles.row}
@@ -44,10 +41,10 @@ export const EntryRow = memo(function EntryRow({ entry, context, withDate }: Pro
           {value && <Text strong>{value}</Text>}
         </Inline>
         <Inline spread wrap style={styles.line}>
-          <Footnote>{withDate ? `${format.date(dateOf(entry), 'weekday')}, ${time}` : time}</Footnote>
+          <Footnote>{format.time(entry)}</Footnote>
           {rating && <ZoneLabel rating={rating} />}
         </Inline>
-        {details.length > 0 && <Footnote>{details.join(' · ')}</Footnote>}
+        {facts.length > 0 && <Footnote>{facts.join(' · ')}</Footnote>}
         {entry.note && (
           <Text variant="secondary" numberOfLines={3}>
             {entry.note}

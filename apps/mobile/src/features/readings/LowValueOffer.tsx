@@ -11,6 +11,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/ui/Button';
 import { LeaveContext } from '@/ui/form/FormScreen';
 import { Notice } from '@/ui/Notice';
+import { goBack } from '@/ui/navigation';
 import { useAction } from '@/ui/useAction';
 import { useWording } from '@/ui/wording';
 import { useDiary } from '../diary/useDiary';
@@ -41,7 +42,10 @@ export function LowValueOffer({ type, range, unit, original }: Props) {
       ]);
     } finally {
       // Help must not depend on the write.
-      leave(() => router.replace('/emergency'));
+      leave(() => {
+        goBack();
+        router.push('/emergency');
+      });
     }
   });
 

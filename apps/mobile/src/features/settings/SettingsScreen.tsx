@@ -1,6 +1,7 @@
 import { limitsAt, personalBestAt } from '@asthma-diary/core/readings/zones';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -55,6 +56,7 @@ export function SettingsScreen() {
       <PersonRows />
       <Section title={t('settings.sections.diary')}>
         <RowGroup>
+          <Row icon={FileText} title={t('report.exportPdf')} onPress={open('/export')} />
           <Row icon={History} title={t('diary.history')} onPress={open('/history')} />
         </RowGroup>
         <StorageNotice />

@@ -2,7 +2,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
-import { createContext, type ReactNode, useRef } from 'react';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
 import { confirm } from '../confirm';
@@ -33,19 +33,17 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'list'> {
   children: ReactNode;
 }
 
-function useDiscardQuestion(isDirty: boolean, finished: { current: boolean }) {
+function useDiscardQuestion(isDirty: boolean) {
   const { t } = useWording();
   const navigation = useNavigation();
   usePreventRemove(isDirty, async ({ data }) => {
-    const agreed =
-      finished.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        body: t('common.discard.body'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.keep'),
-        destructive: true,
-      }));
+    const agreed = await confirm({
+      title: t('common.discard.title'),
+      body: t('common.discard.body'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.keep'),
+      destructive: true,
+    });
     if (agreed) navigation.dispatch(data.action);
   });
 }
@@ -56,13 +54,11 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
   const confirmDeletion = useConfirmDeletion();
   const { isDirty, isSubmitting, errors } = form.formState;
   const saving = useRef(false);
-  const finished = useRef(false);
-  useDiscardQuestion(isDirty, finished);
-
-  function leave(go: () => void) {
-    finished.current = true;
-    go();
-  }
+  // Leaving waits for the render that lifts the question, or the navigator would still refuse.
+  const [exit, setExit] = useState<() => void>();
+  const leave = (go: () => void) => setExit(() => go);
+  useDiscardQuestion(isDirty && !exit);
+  useEffect(() => exit?.(), [exit]);
 
   const submit = form.handleSubmit(async (values) => {
     if (saving.current) return;

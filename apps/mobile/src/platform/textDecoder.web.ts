@@ -1,0 +1,2 @@
+// A browser's decoder knows every encoding.
+export {};
