@@ -3,6 +3,7 @@ import { launchOptions, phone } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

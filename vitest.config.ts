@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/*/src/**/*.test.ts', 'apps/server/src/**/*.test.ts'],
+    include: ['packages/*/src/**/*.test.ts', 'apps/server/src/**/*.test.ts', 'e2e/**/*.test.ts'],
+    globalSetup: ['apps/server/src/testing/globalSetup.ts'],
+    silent: 'passed-only',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
     setupFiles: ['packages/core/src/testing/setup.ts'],
     env: { TZ: 'Europe/Berlin' },
   },

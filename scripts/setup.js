@@ -17,8 +17,8 @@ const app = ['app', 'src', 'public', 'index.ts', 'app.config.ts', 'metro.config.
 
 const builds = {
   server: {
-    output: 'dist/cli.js',
-    inputs: [...shared, 'apps/server/src'],
+    output: 'dist/bin/cli.js',
+    inputs: [...shared, 'apps/server/src', 'apps/server/migrations'],
     load: () => import('./build/server.js'),
   },
   web: { output: 'dist/web/sw.js', inputs: [...shared, ...app], load: () => import('./build/web.js') },

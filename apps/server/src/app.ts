@@ -1,15 +1,46 @@
+import { constants } from 'node:zlib';
+import { ApiError } from '@asthma-diary/core/api/errors';
+import compress from '@fastify/compress';
 import Fastify from 'fastify';
+import { accountRoutes } from './accounts/accountRoutes';
+import { finishDeletions } from './accounts/deletion';
+import { resetRoutes } from './accounts/resetRoutes';
+import { signInRoutes } from './accounts/signInRoutes';
+import { addApi } from './http/api';
+import { sendFailure } from './http/failures';
+import { refuseForeignHosts } from './http/localOnly';
+import { type Log, loggerOptions } from './http/logging';
+import type { Services } from './http/route';
+import { syncRoute } from './sync/route';
 import { addSecurityHeaders, isScreenRequest, serveWebApp } from './web/webApp';
 
-export async function buildApp({ webFolder }: { webFolder?: string }) {
-  const app = Fastify();
+export const routes = [...signInRoutes, ...resetRoutes, ...accountRoutes, syncRoute];
+
+export async function buildApp(services: Services, { webFolder, log }: { webFolder?: string; log: Log }) {
+  const { trustedProxies, publicUrl } = services.settings;
+  await finishDeletions(services);
+
+  const app = Fastify({
+    logger: loggerOptions(log),
+    trustProxy: trustedProxies > 0 && ((_address, hop) => hop < trustedProxies),
+    bodyLimit: 16 * 1024,
+    requestTimeout: 120_000,
+    frameworkErrors: sendFailure,
+  });
+  app.setErrorHandler(sendFailure).removeContentTypeParser('text/plain');
+  if (!publicUrl) app.addHook('onRequest', refuseForeignHosts);
   await addSecurityHeaders(app);
-  app.get('/api/health', () => ({ status: 'ok' }));
+  // Pulls are mostly random ids, on which harder compression gains little.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
+  await addApi(app, routes, services);
   if (webFolder) await serveWebApp(app, webFolder);
-  app.setNotFoundHandler((request, reply) =>
-    webFolder && isScreenRequest(request)
-      ? reply.sendFile('index.html')
-      : reply.code(404).send({ error: 'notFound' }),
-  );
+  app.setNotFoundHandler((request, reply) => {
+    if (webFolder && isScreenRequest(request)) return reply.sendFile('index.html');
+    throw new ApiError('notFound', 'There is nothing at this address.');
+  });
   return app;
 }

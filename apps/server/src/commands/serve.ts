@@ -2,24 +2,44 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { buildApp } from '../app';
+import { openDatabase } from '../db/openDatabase';
+import { serverFolder } from '../folders';
+import { createMailer } from '../mail/mailer';
 import { readSettings } from '../settings';
 
 async function serve({ apiOnly }: { apiOnly?: boolean }): Promise<void> {
   const settings = readSettings(process.env);
-  const app = await buildApp({
-    webFolder: apiOnly ? undefined : fileURLToPath(new URL('web', import.meta.url)),
-  });
-  await app.listen({ host: '127.0.0.1', port: settings.port }).catch((error: NodeJS.ErrnoException) => {
+  const { host, port, publicUrl } = settings;
+  const db = await openDatabase(settings);
+  const app = await buildApp(
+    { settings, db, sendMail: createMailer(settings) },
+    {
+      webFolder: apiOnly ? undefined : fileURLToPath(new URL('web', serverFolder)),
+      log: { level: publicUrl ? 'info' : 'warn' },
+    },
+  );
+  app.addHook('onClose', db.close);
+
+  await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
+    await app.close();
     // Browser storage belongs to one address, so quietly taking another port would show an empty diary.
     throw error.code === 'EADDRINUSE'
-      ? new Error(`Port ${settings.port} is in use. Stop what is using it, or set PORT.`)
+      ? new Error(`Port ${port} is in use. Stop what is using it, or set PORT.`)
       : error;
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
-  console.log(`Asthma Diary is running at http://localhost:${(app.server.address() as AddressInfo).port}`);
+  // Under npm, Ctrl-C arrives twice, and the second must not cut the shutdown short.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => (closing ??= app.close()));
+  console.log(
+    `Asthma Diary is running at ${publicUrl ?? `http://localhost:${(app.server.address() as AddressInfo).port}`}`,
+  );
 }
 
 export const serveCommand = new Command('serve')
   .description('serve the app and its API')
   .option('--api-only', 'leave out the web app')
+  .addHelpText(
+    'after',
+    '\nSettings come from the environment: PORT (3000), DATA_DIR, DATABASE_URL, and for a deployment\nPUBLIC_URL, HOST, TRUST_PROXY, SMTP_URL and MAIL_FROM.',
+  )
   .action(serve);

@@ -16,8 +16,8 @@ export interface Envelope {
 export const isKnownKind = (kind: string): kind is Kind => Object.hasOwn(registry, kind);
 
 export function parentIdOf({ kind, body }: Pick<Envelope, 'kind' | 'body'>): string | null {
-  const field = isKnownKind(kind) ? definitionOf(kind).parentField : undefined;
-  return (field && (body?.[field] as string | undefined)) || null;
+  const parent = isKnownKind(kind) ? definitionOf(kind).parent : undefined;
+  return (parent && (body?.[`${parent}Id`] as string | undefined)) || null;
 }
 
 /** The wall time by which a record is listed, if its kind has one. */
@@ -27,6 +27,10 @@ export const listingTimeOf = (body: RawBody | null): number | null =>
 /** Checks a record and returns its body, keeping the fields of `stored` that only a newer app knows. */
 export function bodyOf(record: DiaryRecord, stored?: RawBody): RawBody {
   const { schema } = definitionOf(record.kind);
-  const unknownFields = Object.entries(stored ?? {}).filter(([field]) => !(field in schema.shape));
+  const unknownFields = Object.entries(stored ?? {}).filter(([field]) => !Object.hasOwn(schema.shape, field));
   return { ...Object.fromEntries(unknownFields), ...schema.parse(record) };
 }
+
+/** A deletion is final. Otherwise the greater version wins. */
+export const replaces = (incoming: Envelope, held: Envelope | undefined): boolean =>
+  !held || (held.body !== null && (incoming.body === null || incoming.version > held.version));

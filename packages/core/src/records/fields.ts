@@ -4,7 +4,11 @@ import { momentFields } from '../time/moment';
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 100;
 
-export const idSchema = z.uuid();
+/** In lower case only, so that one id has one spelling on every device. */
+export const idSchema = z
+  .string()
+  .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be a UUID in lower case')
+  .meta({ format: 'uuid' });
 export const nameSchema = z.string().max(MAX_NAME_LENGTH);
 
 /** What every line of the history has. */

@@ -10,8 +10,8 @@ import { symptomsSchema } from '../symptoms/symptoms';
 export interface KindDefinition {
   /** The body's shape, with the widest ranges. Age limits and "no future times" belong to forms. */
   schema: z.ZodObject;
-  /** The field that names the record with which this one is deleted. All go with their person too. */
-  parentField?: string;
+  /** The kind with which this one is deleted, named in the field `<parent>Id`. All go with their person too. */
+  parent?: string;
 }
 
 export const registry = {
@@ -21,7 +21,7 @@ export const registry = {
   reading: { schema: readingSchema },
   lowReading: { schema: lowReadingSchema },
   symptoms: { schema: symptomsSchema },
-  dose: { schema: doseSchema, parentField: 'medicineId' },
+  dose: { schema: doseSchema, parent: 'medicine' },
 } satisfies Record<string, KindDefinition>;
 
 export type Kind = keyof typeof registry;

@@ -1,4 +1,5 @@
 /** All text that users read, one file a subject. Each file holds both languages, with the same keys. */
+import * as account from './messages/account';
 import * as common from './messages/common';
 import * as diary from './messages/diary';
 import * as emergency from './messages/emergency';
@@ -10,6 +11,7 @@ import * as trends from './messages/trends';
 import * as welcome from './messages/welcome';
 
 const subjects = {
+  account,
   common,
   diary,
   emergency,

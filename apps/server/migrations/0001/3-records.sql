@@ -1,0 +1,378 @@
+-- Generated from the record registry by "npm run generate". Do not edit.
+-- "extra" holds, as JSON, the fields that no column can: a newer app's, and text with a NUL or half an emoji.
+
+CREATE TABLE person_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  position bigint NOT NULL,
+  "name" text,
+  "birth_date" text,
+  "height_cm" bigint,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON person_records (user_id, position);
+CALL own_rows_only('person_records');
+
+CREATE TABLE personal_best_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  position bigint NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "value" double precision,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON personal_best_records (user_id, position);
+CALL own_rows_only('personal_best_records');
+
+CREATE TABLE zone_limits_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  position bigint NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "green" bigint,
+  "yellow" bigint,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON zone_limits_records (user_id, position);
+CALL own_rows_only('zone_limits_records');
+
+CREATE TABLE reading_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  position bigint NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "note" text,
+  "type" text,
+  "value" double precision,
+  "blows" jsonb,
+  "reliever" text,
+  "source" text,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON reading_records (user_id, position);
+CALL own_rows_only('reading_records');
+
+CREATE TABLE low_reading_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  position bigint NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "note" text,
+  "type" text,
+  "value" double precision,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON low_reading_records (user_id, position);
+CALL own_rows_only('low_reading_records');
+
+CREATE TABLE symptoms_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  position bigint NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "note" text,
+  "cough" double precision,
+  "wheeze" double precision,
+  "breathless" double precision,
+  "night_waking" double precision,
+  "activity_limited" boolean,
+  "too_breathless" boolean,
+  "triggers" jsonb,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON symptoms_records (user_id, position);
+CALL own_rows_only('symptoms_records');
+
+CREATE TABLE dose_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  position bigint NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "note" text,
+  "medicine_id" uuid,
+  "purpose" text,
+  "status" text,
+  "amount" double precision,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON dose_records (user_id, position);
+CALL own_rows_only('dose_records');
+
+-- Keeps the greater version of each record, and returns the new head.
+CREATE FUNCTION upsert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$
+BEGIN
+  IF upserts ? 'person' THEN
+    WITH written AS (
+      INSERT INTO person_records AS held
+      SELECT me, _id, _person, _version, head + row_number() OVER (), "name", "birthDate", "heightCm", _extra
+      FROM jsonb_to_recordset(upserts -> 'person')
+        AS pushed(_id uuid, _person uuid, _version text, "name" text, "birthDate" text, "heightCm" bigint, _extra text)
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET (person_id, version, position, "name", "birth_date", "height_cm", extra) =
+        (excluded.person_id, excluded.version, excluded.position, excluded."name", excluded."birth_date", excluded."height_cm", excluded.extra)
+      WHERE excluded.version > held.version
+      RETURNING position
+    ) SELECT coalesce(max(position), head) INTO head FROM written;
+  END IF;
+  IF upserts ? 'personalBest' THEN
+    WITH written AS (
+      INSERT INTO personal_best_records AS held
+      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "value", _extra
+      FROM jsonb_to_recordset(upserts -> 'personalBest')
+        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "value" double precision, _extra text)
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET (person_id, version, position, "at", "offset", "precision", "value", extra) =
+        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."value", excluded.extra)
+      WHERE excluded.version > held.version
+      RETURNING position
+    ) SELECT coalesce(max(position), head) INTO head FROM written;
+  END IF;
+  IF upserts ? 'zoneLimits' THEN
+    WITH written AS (
+      INSERT INTO zone_limits_records AS held
+      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "green", "yellow", _extra
+      FROM jsonb_to_recordset(upserts -> 'zoneLimits')
+        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "green" bigint, "yellow" bigint, _extra text)
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET (person_id, version, position, "at", "offset", "precision", "green", "yellow", extra) =
+        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."green", excluded."yellow", excluded.extra)
+      WHERE excluded.version > held.version
+      RETURNING position
+    ) SELECT coalesce(max(position), head) INTO head FROM written;
+  END IF;
+  IF upserts ? 'reading' THEN
+    WITH written AS (
+      INSERT INTO reading_records AS held
+      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "type", "value", "blows", "reliever", "source", _extra
+      FROM jsonb_to_recordset(upserts -> 'reading')
+        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "type" text, "value" double precision, "blows" jsonb, "reliever" text, "source" text, _extra text)
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET (person_id, version, position, "at", "offset", "precision", "note", "type", "value", "blows", "reliever", "source", extra) =
+        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded."blows", excluded."reliever", excluded."source", excluded.extra)
+      WHERE excluded.version > held.version
+      RETURNING position
+    ) SELECT coalesce(max(position), head) INTO head FROM written;
+  END IF;
+  IF upserts ? 'lowReading' THEN
+    WITH written AS (
+      INSERT INTO low_reading_records AS held
+      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "type", "value", _extra
+      FROM jsonb_to_recordset(upserts -> 'lowReading')
+        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "type" text, "value" double precision, _extra text)
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET (person_id, version, position, "at", "offset", "precision", "note", "type", "value", extra) =
+        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded.extra)
+      WHERE excluded.version > held.version
+      RETURNING position
+    ) SELECT coalesce(max(position), head) INTO head FROM written;
+  END IF;
+  IF upserts ? 'symptoms' THEN
+    WITH written AS (
+      INSERT INTO symptoms_records AS held
+      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "cough", "wheeze", "breathless", "nightWaking", "activityLimited", "tooBreathless", "triggers", _extra
+      FROM jsonb_to_recordset(upserts -> 'symptoms')
+        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "cough" double precision, "wheeze" double precision, "breathless" double precision, "nightWaking" double precision, "activityLimited" boolean, "tooBreathless" boolean, "triggers" jsonb, _extra text)
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET (person_id, version, position, "at", "offset", "precision", "note", "cough", "wheeze", "breathless", "night_waking", "activity_limited", "too_breathless", "triggers", extra) =
+        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."cough", excluded."wheeze", excluded."breathless", excluded."night_waking", excluded."activity_limited", excluded."too_breathless", excluded."triggers", excluded.extra)
+      WHERE excluded.version > held.version
+      RETURNING position
+    ) SELECT coalesce(max(position), head) INTO head FROM written;
+  END IF;
+  IF upserts ? 'dose' THEN
+    WITH written AS (
+      INSERT INTO dose_records AS held
+      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "medicineId", "purpose", "status", "amount", _extra
+      FROM jsonb_to_recordset(upserts -> 'dose')
+        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "medicineId" uuid, "purpose" text, "status" text, "amount" double precision, _extra text)
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET (person_id, version, position, "at", "offset", "precision", "note", "medicine_id", "purpose", "status", "amount", extra) =
+        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."medicine_id", excluded."purpose", excluded."status", excluded."amount", excluded.extra)
+      WHERE excluded.version > held.version
+      RETURNING position
+    ) SELECT coalesce(max(position), head) INTO head FROM written;
+  END IF;
+  RETURN head;
+END $$;
+
+-- Removes what has just been deleted, and what is or belongs to anything ever deleted. Only the deletion
+-- of a record that can have children looks at more than the rows just pushed.
+CREATE FUNCTION apply_deletions(me uuid, upserts jsonb, sweep_from bigint, pushed_end bigint, head bigint)
+RETURNS bigint LANGUAGE plpgsql AS $$
+DECLARE doomed uuid[]; added bigint;
+BEGIN
+  SELECT array_agg(id), CASE WHEN bool_or(kind IN ('person', 'medicine')) THEN 0 ELSE sweep_from END
+  INTO doomed, sweep_from FROM deletions WHERE user_id = me AND position > pushed_end;
+  IF doomed IS NOT NULL THEN DELETE FROM person_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'person' THEN
+    WITH gone AS (
+      DELETE FROM person_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
+        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'person', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM personal_best_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'personalBest' THEN
+    WITH gone AS (
+      DELETE FROM personal_best_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
+        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'personalBest', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM zone_limits_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'zoneLimits' THEN
+    WITH gone AS (
+      DELETE FROM zone_limits_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
+        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'zoneLimits', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM reading_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'reading' THEN
+    WITH gone AS (
+      DELETE FROM reading_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
+        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'reading', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM low_reading_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'lowReading' THEN
+    WITH gone AS (
+      DELETE FROM low_reading_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
+        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'lowReading', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM symptoms_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'symptoms' THEN
+    WITH gone AS (
+      DELETE FROM symptoms_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
+        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'symptoms', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM dose_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'dose' THEN
+    WITH gone AS (
+      DELETE FROM dose_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
+        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id, held."medicine_id") OFFSET 0)
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'dose', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  RETURN head;
+END $$;
+
+-- Envelopes as JSON text, in the order of their positions.
+CREATE FUNCTION changes_between(me uuid, seen bigint, records_end bigint, deletions_end bigint)
+RETURNS refcursor LANGUAGE plpgsql AS $$
+DECLARE changes refcursor;
+BEGIN
+  OPEN changes NO SCROLL FOR
+    (SELECT position, concat('{"kind":"person', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, substr(left(extra, -1), 2)), '}}') AS envelope
+     FROM person_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    UNION ALL
+    (SELECT position, concat('{"kind":"personalBest', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"value":' || "value"::text, substr(left(extra, -1), 2)), '}}') AS envelope
+     FROM personal_best_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    UNION ALL
+    (SELECT position, concat('{"kind":"zoneLimits', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"green":' || "green"::text, '"yellow":' || "yellow"::text, substr(left(extra, -1), 2)), '}}') AS envelope
+     FROM zone_limits_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    UNION ALL
+    (SELECT position, concat('{"kind":"reading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"type":' || to_json("type")::text, '"value":' || "value"::text, '"blows":' || "blows"::text, '"reliever":' || to_json("reliever")::text, '"source":' || to_json("source")::text, substr(left(extra, -1), 2)), '}}') AS envelope
+     FROM reading_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    UNION ALL
+    (SELECT position, concat('{"kind":"lowReading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"type":' || to_json("type")::text, '"value":' || "value"::text, substr(left(extra, -1), 2)), '}}') AS envelope
+     FROM low_reading_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    UNION ALL
+    (SELECT position, concat('{"kind":"symptoms', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"cough":' || "cough"::text, '"wheeze":' || "wheeze"::text, '"breathless":' || "breathless"::text, '"nightWaking":' || "night_waking"::text, '"activityLimited":' || "activity_limited"::text, '"tooBreathless":' || "too_breathless"::text, '"triggers":' || "triggers"::text, substr(left(extra, -1), 2)), '}}') AS envelope
+     FROM symptoms_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    UNION ALL
+    (SELECT position, concat('{"kind":"dose', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"medicineId":' || to_json("medicine_id")::text, '"purpose":' || to_json("purpose")::text, '"status":' || to_json("status")::text, '"amount":' || "amount"::text, substr(left(extra, -1), 2)), '}}') AS envelope
+     FROM dose_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    UNION ALL
+    (SELECT position, concat('{"kind":"', kind, '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":null}')
+     FROM deletions WHERE user_id = me AND position > seen AND position <= deletions_end ORDER BY position)
+    ORDER BY position;
+  RETURN changes;
+END $$;
+
+CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM person_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM personal_best_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM zone_limits_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM reading_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM low_reading_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM symptoms_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM dose_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM deletions AS held WHERE user_id = me);
+
+CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
+  DELETE FROM person_records WHERE user_id = me;
+  DELETE FROM personal_best_records WHERE user_id = me;
+  DELETE FROM zone_limits_records WHERE user_id = me;
+  DELETE FROM reading_records WHERE user_id = me;
+  DELETE FROM low_reading_records WHERE user_id = me;
+  DELETE FROM symptoms_records WHERE user_id = me;
+  DELETE FROM dose_records WHERE user_id = me;
+  DELETE FROM deletions WHERE user_id = me;
+END;
