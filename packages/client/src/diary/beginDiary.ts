@@ -4,8 +4,12 @@ import { momentAt } from '@asthma-diary/core/time/moment';
 import type { Store } from '../store/store';
 
 /** Starts a person's diary, and returns their id. */
-export async function beginDiary(store: Store, person: Person, personalBest?: number): Promise<string> {
-  const personId = store.newId();
+export async function beginDiary(
+  store: Store,
+  person: Person,
+  personalBest?: number,
+  personId = store.newId(),
+): Promise<string> {
   const records: DiaryRecord[] = [{ ...person, kind: 'person', id: personId, personId }];
   if (personalBest !== undefined) {
     records.push({

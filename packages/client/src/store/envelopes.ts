@@ -1,5 +1,5 @@
 /** Rows of the records table as envelopes: the level at which saving, sync and backup meet. */
-import { type Envelope, listingTimeOf, parentIdOf } from '@asthma-diary/core/records/envelope';
+import { type Envelope, listingTimeOf, parentIdOf, replaces } from '@asthma-diary/core/records/envelope';
 import type { Sql, SqlValue } from './database';
 
 /** Bounds the size of one statement's JSON parameter. */
@@ -57,4 +57,14 @@ export async function putEnvelopes(sql: Sql, envelopes: Envelope[], dirty: boole
       [Number(dirty), JSON.stringify(rows)],
     );
   }
+}
+
+/** Those of `incoming` that beat what is stored. */
+export async function keepWinners(sql: Sql, incoming: Envelope[]): Promise<Envelope[]> {
+  if (incoming.length === 0) return [];
+  const held = await envelopesById(
+    sql,
+    incoming.map(({ id }) => id),
+  );
+  return incoming.filter((envelope) => replaces(envelope, held.get(envelope.id)));
 }

@@ -10,11 +10,12 @@ const migrations = [
      time      INTEGER,          -- wall time, so that a range of dates is a range of this column
      version   TEXT NOT NULL,
      body      TEXT,             -- JSON; NULL is the deletion mark
-     dirty     INTEGER NOT NULL  -- the outbox: 1 until the server has this version
+     dirty     INTEGER NOT NULL, -- the outbox: 1 until the server has this version
+     refusal   TEXT              -- why the server did not take this version
    );
    CREATE INDEX records_by_time ON records (kind, person_id, time) WHERE body IS NOT NULL;
    CREATE INDEX records_by_parent ON records (parent_id, kind, time) WHERE parent_id IS NOT NULL;
-   CREATE INDEX records_outbox ON records (dirty) WHERE dirty = 1;
+   CREATE INDEX records_outbox ON records (dirty, refusal) WHERE dirty = 1;
    CREATE TABLE notes (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
 ];
 

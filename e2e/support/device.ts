@@ -1,0 +1,76 @@
+/** A real client in Node: the app's own session code, on SQLite files, over a network that can fail. */
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { createAccounts } from '@asthma-diary/client/account/accounts';
+import { createRequest } from '@asthma-diary/client/api/request';
+import { createDiaries, type Platform } from '@asthma-diary/client/diary/openDiary';
+import { connectSqlite } from '@asthma-diary/client/testing/sqlite';
+
+export type Network = 'fine' | 'offline' | 'losesReplies' | 'repeats' | 'captivePortal';
+
+export function createDevice(serverUrl: string, folder: string) {
+  const installationId = randomUUID();
+  let secret: string | null = null;
+
+  async function send(url: string, init: RequestInit): Promise<Response> {
+    const { network } = device;
+    if (network === 'offline') throw new TypeError('offline');
+    if (network === 'captivePortal') return new Response('{"error":"login"}', { status: 401 });
+    const deliver = async () => {
+      const response = await fetch(url, { ...init, headers: { ...init.headers, connection: 'close' } });
+      return new Response(await response.text(), response);
+    };
+    if (network === 'repeats') await deliver();
+    const response = await deliver();
+    await device.beforeReply?.();
+    if (network === 'losesReplies') throw new TypeError('reply lost');
+    return response;
+  }
+
+  const platform: Platform = {
+    databases: {
+      async connect(name) {
+        const connection = connectSqlite(join(folder, name));
+        await connection.exec('PRAGMA synchronous = OFF');
+        return connection;
+      },
+      erase: async (name) => rmSync(join(folder, name), { force: true }),
+    },
+    vault: {
+      read: async () => secret,
+      async write(text) {
+        secret = text;
+      },
+    },
+    request: createRequest(serverUrl, send),
+    surroundings: () => ({ now: () => Date.now() + device.clockError, newId: randomUUID, installationId }),
+    random: () => 1,
+  };
+
+  const boot = () => {
+    const diaries = createDiaries(platform);
+    return { diaries, accounts: createAccounts(diaries, platform) };
+  };
+
+  const device = {
+    ...boot(),
+    network: 'fine' as Network,
+    clockError: 0,
+    beforeReply: undefined as (() => Promise<unknown>) | undefined,
+    get diary() {
+      return device.diaries.opened();
+    },
+    async quit() {
+      device.diary?.sync?.stop();
+      await device.diary?.sync?.syncNow();
+      await device.diary?.store.close();
+    },
+    async restart() {
+      await device.quit();
+      Object.assign(device, boot());
+      await device.diaries.resume();
+    },
+  };
+  return device;
+}
