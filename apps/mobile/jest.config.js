@@ -6,6 +6,6 @@ module.exports = {
   transform: {
     '\\.(m?js|tsx?)$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { platform: 'ios' } }],
   },
-  // These are published as ES modules or with Flow types.
-  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|d3-|internmap|uuid|@kayahr))'],
+  // Like Metro, compile every package: many are published as ES modules or with Flow types.
+  transformIgnorePatterns: ['/node_modules/@babel/'],
 };

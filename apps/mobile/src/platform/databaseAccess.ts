@@ -1,12 +1,11 @@
 /** On phones every database is encrypted with SQLCipher, under one random key in the keystore. */
+
 import { getRandomBytes } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { keystoreOptions } from './keystore';
 
 const KEY_NAME = 'database-key';
-
-// Readable after the first unlock, so that a notification's action can save. Never leaves the device.
-const keystoreOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Synchronous, so that two databases opening at once cannot each make a key. */
 function databaseKey(): string {

@@ -5,3 +5,9 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** After the diary has changed: the screens that led here belonged to the old one. */
+export function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}

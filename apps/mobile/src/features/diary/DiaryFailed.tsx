@@ -1,4 +1,3 @@
-import type { DiaryName } from '@asthma-diary/client/diary/openDiary';
 import { NewerDatabaseError } from '@asthma-diary/client/store/migrations';
 import { reloadAppAsync } from 'expo';
 import { Button } from '@/ui/Button';
@@ -6,9 +5,9 @@ import { useWording } from '@/ui/wording';
 import { Trouble } from '../shell/Trouble';
 import { useEraseDiary } from './useEraseDiary';
 
-export function DiaryFailed({ name, error }: { name: DiaryName; error: unknown }) {
+export function DiaryFailed({ error }: { error: unknown }) {
   const { t } = useWording();
-  const erase = useEraseDiary(name);
+  const erase = useEraseDiary();
   if (error instanceof NewerDatabaseError) {
     return <Trouble title={t('diary.failed.title')} body={t('diary.failed.newer')} />;
   }

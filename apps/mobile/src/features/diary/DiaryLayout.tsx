@@ -1,6 +1,5 @@
 /** Everything under `app/(diary)` can count on an open diary with a person in it. */
-import type { DiaryName } from '@asthma-diary/client/diary/openDiary';
-import type { Store } from '@asthma-diary/client/store/store';
+import type { OpenedDiary } from '@asthma-diary/client/diary/openDiary';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { useMemo } from 'react';
@@ -10,7 +9,8 @@ import { DIARY_QUERIES, useOpenDiary } from './diaries';
 import { StartUpGate } from './StartUpGate';
 import { DiaryContext } from './useDiary';
 
-function PersonsDiary({ name, store }: { name: DiaryName; store: Store }) {
+function PersonsDiary({ opened }: { opened: OpenedDiary }) {
+  const { store, name, signIn } = opened;
   const people = useQuery({ queryKey: [DIARY_QUERIES, 'people'], queryFn: () => store.list('person') });
   const person = people.data?.[0];
   const diary = useMemo(
@@ -18,8 +18,9 @@ function PersonsDiary({ name, store }: { name: DiaryName; store: Store }) {
     [store, person, name],
   );
   if (people.isPending) return null;
-  if (people.isLoadingError) return <DiaryFailed name={name} error={people.error} />;
-  if (!diary) return <OnboardingScreen store={store} />;
+  if (people.isLoadingError) return <DiaryFailed error={people.error} />;
+  // An account's first person has the account's id, so that two devices never begin two.
+  if (!diary) return <OnboardingScreen store={store} personId={signIn?.accountId} />;
   return (
     <DiaryContext value={diary}>
       <Stack screenOptions={{ headerShown: false }} />
@@ -27,15 +28,15 @@ function PersonsDiary({ name, store }: { name: DiaryName; store: Store }) {
   );
 }
 
-function OpenedDiary() {
+function CurrentDiary() {
   const diary = useOpenDiary();
-  if (diary.status === 'closed') return <Redirect href="/welcome" />;
-  if (diary.status === 'failed') return <DiaryFailed name={diary.name} error={diary.error} />;
-  return <PersonsDiary key={diary.name} name={diary.name} store={diary.store} />;
+  if (diary.status === 'failed') return <DiaryFailed error={diary.error} />;
+  if (diary.status === 'closed' || diary.signIn?.ended === 'signedOut') return <Redirect href="/welcome" />;
+  return <PersonsDiary key={diary.name} opened={diary} />;
 }
 
 export const DiaryLayout = () => (
   <StartUpGate>
-    <OpenedDiary />
+    <CurrentDiary />
   </StartUpGate>
 );

@@ -12,7 +12,7 @@ import { useDiary } from './useDiary';
 
 export function SampleNotice() {
   const { t } = useWording();
-  const leave = useAction(() => diaries.erase('sample'));
+  const leave = useAction(() => diaries.leave({ erase: true }));
   if (!useDiary().isSample) return null;
   return (
     <Notice

@@ -1,29 +1,39 @@
-/** Opens the diary at start, and keeps the screens' queries in step with it. */
-
-import { createDiaries, type OpenDiary } from '@asthma-diary/client/diary/openDiary';
+/** Opens the diary at start, and keeps the screens' queries and the server in step with it. */
+import { createAccounts } from '@asthma-diary/client/account/accounts';
+import { createRequest } from '@asthma-diary/client/api/request';
+import { createDiaries, type DiaryState, type Platform } from '@asthma-diary/client/diary/openDiary';
+import { CURSOR_NOTE } from '@asthma-diary/client/sync/exchange';
 import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
 import { create, useStore } from 'zustand';
 import { databases } from '@/platform/database';
 import { removeHandedOverFiles } from '@/platform/handOver';
 import { keepAppOffline } from '@/platform/offline';
+import { onConnectionChange, serverUrl } from '@/platform/server';
 import { claimStorage } from '@/platform/storage';
+import { vault } from '@/platform/vault';
 import { setPreferences, usePreferences } from '../shell/preferences';
 import { queryClient } from '../shell/queryClient';
 
 export const DIARY_QUERIES = 'diary';
 
-export const diaries = createDiaries(databases, () => ({
-  now: () => Date.now(),
-  newId: randomUUID,
-  installationId: usePreferences.getState().installationId,
-}));
+/** For calls that need no sign-in. */
+export const request = createRequest(serverUrl, (url, init) => fetch(url, init));
 
-diaries.state.subscribe((diary) => {
-  queryClient.removeQueries({ queryKey: [DIARY_QUERIES] });
-  removeHandedOverFiles();
-  setPreferences({ lastDiary: diary.status === 'closed' ? undefined : diary.name });
-  if (diary.status === 'open') diary.store.subscribe(refreshScreens);
-});
+const platform: Platform = {
+  databases,
+  vault,
+  request,
+  random: Math.random,
+  surroundings: () => ({
+    now: () => Date.now(),
+    newId: randomUUID,
+    installationId: usePreferences.getState().installationId,
+  }),
+};
+
+export const diaries = createDiaries(platform);
+export const accounts = createAccounts(diaries, platform);
 
 /** A first read that is under way is cancelled too: invalidating alone would let its older answer stand. */
 export function refreshScreens(): void {
@@ -31,23 +41,37 @@ export function refreshScreens(): void {
   void queryClient.invalidateQueries({ queryKey: [DIARY_QUERIES] });
 }
 
-export const useOpenDiary = (): OpenDiary => useStore(diaries.state);
+const storeOf = (diary: DiaryState) => (diary.status === 'open' ? diary.store : undefined);
+
+diaries.state.subscribe((diary, previous) => {
+  if (storeOf(diary) === storeOf(previous)) return;
+  queryClient.removeQueries({ queryKey: [DIARY_QUERIES] });
+  removeHandedOverFiles();
+  storeOf(diary)?.subscribe((changed) => {
+    if ([...changed].some((name) => name !== CURSOR_NOTE)) refreshScreens();
+  });
+});
+
+export const useOpenDiary = (): DiaryState => useStore(diaries.state);
 
 export const useStartUp = create<'starting' | 'waitingForOtherTab' | 'noStorage' | 'started'>(
   () => 'starting',
 );
 
 export async function startUp(): Promise<void> {
-  await usePreferences.persist.rehydrate();
   try {
+    await usePreferences.persist.rehydrate();
     await claimStorage(() => useStartUp.setState('waitingForOtherTab'));
+    void keepAppOffline();
+    // The other tab may have changed them while this one waited. Writing them keeps a new installation id.
+    await usePreferences.persist.rehydrate();
+    setPreferences({});
+    await diaries.resume();
   } catch {
     return useStartUp.setState('noStorage');
   }
-  void keepAppOffline();
-  // The other tab may have changed them while this one waited.
-  await usePreferences.persist.rehydrate();
-  const { lastDiary } = usePreferences.getState();
-  if (lastDiary) await diaries.open(lastDiary);
+  const sync = () => void diaries.opened()?.sync?.syncNow();
+  onConnectionChange(sync);
+  AppState.addEventListener('change', sync);
   useStartUp.setState('started');
 }

@@ -8,6 +8,7 @@ import { Section } from '@/ui/layout';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useWording } from '@/ui/wording';
+import { AccountOffer } from '../account/AccountOffer';
 import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
 import { useDiaryQuery } from '../diary/useDiary';
 import { RelieverButton } from '../doses/RelieverButton';
@@ -15,6 +16,7 @@ import { DangerCard } from '../emergency/DangerCard';
 import { EmergencyLink } from '../emergency/EmergencyLink';
 import { EntryRow } from '../history/EntryRow';
 import { NoSymptomsButton } from '../symptoms/NoSymptomsButton';
+import { SyncLine } from '../sync/SyncStatus';
 import { TodayCard } from './TodayCard';
 
 function Actions({ today }: { today: Today }) {
@@ -57,9 +59,11 @@ export function HomeScreen() {
           <>
             {today.dangers.length > 0 && <DangerCard dangers={today.dangers} />}
             <SampleNotice />
+            <SyncLine />
             <TodayCard today={today} />
             <Actions today={today} />
             <TodaysEntries today={today} />
+            <AccountOffer occasional />
             <StorageNotice dismissible />
           </>
         )}

@@ -13,6 +13,8 @@ import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useWording } from '@/ui/wording';
+import { AccountSettings } from '../account/AccountOffer';
+import { useAccount } from '../account/useAccount';
 import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
 import { useDiary } from '../diary/useDiary';
 import { useEraseDiary } from '../diary/useEraseDiary';
@@ -49,10 +51,12 @@ function PersonRows() {
 export function SettingsScreen() {
   const { t } = useWording();
   const { isSample } = useDiary();
-  const erase = useEraseDiary('local');
+  const account = useAccount();
+  const erase = useEraseDiary();
   return (
     <Screen top title={t('common.tabs.settings')}>
       <SampleNotice />
+      <AccountSettings />
       <PersonRows />
       <Section title={t('settings.sections.diary')}>
         <RowGroup>
@@ -67,7 +71,7 @@ export function SettingsScreen() {
       <Section title={t('settings.sections.about')}>
         <RowGroup>
           <Row icon={Info} title={t('welcome.disclaimer.title')} onPress={open('/disclaimer')} />
-          {!isSample && (
+          {!isSample && !account && (
             <Row icon={Trash} color="redText" title={t('settings.deleteAll.row')} onPress={erase.run} />
           )}
         </RowGroup>

@@ -1,5 +1,4 @@
 /** What belongs to this device rather than to a diary. It holds no health data. */
-import type { DiaryName } from '@asthma-diary/client/diary/openDiary';
 import type { WeightUnit } from '@asthma-diary/core/readings/measures';
 import type { Language } from '@asthma-diary/core/wording/messages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -15,8 +14,7 @@ interface Preferences {
   weightUnit?: WeightUnit;
   disclaimerAcceptedAt?: number;
   storageWarningSeen?: boolean;
-  /** The diary to open at the next start. */
-  lastDiary?: DiaryName;
+  accountDeclinedAt?: number;
 }
 
 export const usePreferences = create<Preferences>()(

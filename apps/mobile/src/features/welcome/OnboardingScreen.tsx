@@ -7,12 +7,14 @@ import { type Answers, BestStep, HeightStep } from './onboardingSteps';
 const steps = [BestStep, HeightStep];
 
 /** A few questions, each of which can be skipped. The diary begins after the last. */
-export function OnboardingScreen({ store }: { store: Store }) {
+export function OnboardingScreen({ store, personId }: { store: Store; personId?: string }) {
   const [{ index, answers }, setProgress] = useState<{ index: number; answers: Answers }>({
     index: 0,
     answers: {},
   });
-  const begin = useAction(({ personalBest, ...person }: Answers) => beginDiary(store, person, personalBest));
+  const begin = useAction(({ personalBest, ...person }: Answers) =>
+    beginDiary(store, person, personalBest, personId),
+  );
 
   async function onAnswer(answer: Answers) {
     const all = { ...answers, ...answer };

@@ -1,9 +1,12 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/ui/Button';
+import { Button, SideBySide } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
 import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -33,9 +36,22 @@ function Welcome() {
   const enter = useAction((open: () => Promise<void>) => open());
   const afterDisclaimer = (go: () => void) => () => (accepted ? go() : setRefused(true));
 
-  if (useOpenDiary().status !== 'closed') return <Redirect href="/" />;
+  const diary = useOpenDiary();
+  const signedOut = diary.status === 'open' && diary.signIn?.ended === 'signedOut' ? diary.signIn : undefined;
+
+  if (diary.status !== 'closed' && !signedOut) return <Redirect href="/" />;
   return (
     <Screen top title={t('common.appName')} action={<EmergencyLink />}>
+      {signedOut && (
+        <Notice
+          icon={LogOut}
+          title={t('account.signedOut.title')}
+          body={t('account.signedOut.body', { email: signedOut.email })}
+        />
+      )}
+      {diary.status === 'closed' && diary.accountDeleted && (
+        <Notice icon={Trash} title={t('account.delete.done')} />
+      )}
       <Column gap="xl" style={styles.intro}>
         <View style={styles.logo}>
           <Logo size={96} />
@@ -53,10 +69,23 @@ function Welcome() {
         />
       </RowGroup>
       <ErrorText message={refused && !accepted ? t('welcome.disclaimer.needed') : undefined} />
+      <SideBySide>
+        <Button
+          look={signedOut ? 'tinted' : 'primary'}
+          label={t('account.signUp')}
+          onPress={afterDisclaimer(() => router.navigate('/sign-up'))}
+        />
+        <Button
+          look={signedOut ? 'primary' : 'tinted'}
+          label={t('account.signIn')}
+          onPress={afterDisclaimer(() => router.navigate('/sign-in'))}
+        />
+      </SideBySide>
       <Button
+        look="tinted"
         label={t('welcome.withoutAccount')}
         busy={enter.busy}
-        onPress={afterDisclaimer(() => enter.run(() => diaries.open('local')))}
+        onPress={afterDisclaimer(() => enter.run(diaries.openLocal))}
       />
       <Button
         look="plain"

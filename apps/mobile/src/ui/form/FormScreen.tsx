@@ -3,8 +3,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
-import { Button } from '../Button';
+import { type FieldValues, FormProvider, type Path, type UseFormReturn } from 'react-hook-form';
+import { Button, type ButtonLook } from '../Button';
 import { confirm } from '../confirm';
 import { ErrorText } from '../Field';
 import { Column } from '../layout';
@@ -16,6 +16,16 @@ import { useWording } from '../wording';
 /** Throw it from `onSave` to refuse the form as a whole, with this message above the button. */
 export class Refusal extends Error {}
 
+/** The same, with the message beside a field. */
+export class FieldRefusal extends Refusal {
+  constructor(
+    readonly field: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
 /** Lets the keyboard's return key save. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
@@ -26,6 +36,9 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'list'> {
   form: UseFormReturn<Values>;
   onSave(values: Values): Promise<unknown>;
   saveLabel?: string;
+  saveLook?: ButtonLook;
+  /** What is typed here is not worth a question on leaving: a password, say. */
+  disposable?: boolean;
   /** Where to go once saved or deleted. Back, unless given. */
   onDone?(): void;
   /** Adds Delete, after this question. */
@@ -49,7 +62,18 @@ function useDiscardQuestion(isDirty: boolean) {
 }
 
 export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
-  const { form, onSave, saveLabel, onDone = goBack, deletion, footer, children, ...screen } = props;
+  const {
+    form,
+    onSave,
+    saveLabel,
+    saveLook,
+    disposable,
+    onDone = goBack,
+    deletion,
+    footer,
+    children,
+    ...screen
+  } = props;
   const { t } = useWording();
   const confirmDeletion = useConfirmDeletion();
   const { isDirty, isSubmitting, errors } = form.formState;
@@ -57,7 +81,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
   // Leaving waits for the render that lifts the question, or the navigator would still refuse.
   const [exit, setExit] = useState<() => void>();
   const leave = (go: () => void) => setExit(() => go);
-  useDiscardQuestion(isDirty && !exit);
+  useDiscardQuestion(isDirty && !disposable && !exit);
   useEffect(() => exit?.(), [exit]);
 
   const submit = form.handleSubmit(async (values) => {
@@ -68,7 +92,8 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
       leave(onDone);
     } catch (error) {
       saving.current = false;
-      form.setError('root', { message: error instanceof Refusal ? error.message : t('common.notSaved') });
+      const place = error instanceof FieldRefusal ? (error.field as Path<Values>) : 'root';
+      form.setError(place, { message: error instanceof Refusal ? error.message : t('common.notSaved') });
     }
   });
 
@@ -84,7 +109,12 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
       footer={
         <>
           <ErrorText message={errors.root?.message} />
-          <Button label={saveLabel ?? t('common.save')} onPress={submit} busy={isSubmitting} />
+          <Button
+            look={saveLook}
+            label={saveLabel ?? t('common.save')}
+            onPress={submit}
+            busy={isSubmitting}
+          />
           {footer}
         </>
       }
