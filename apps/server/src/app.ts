@@ -30,10 +30,12 @@ export async function buildApp(services: Services, { webFolder, log }: { webFold
   app.setErrorHandler(sendFailure).removeContentTypeParser('text/plain');
   if (!publicUrl) app.addHook('onRequest', refuseForeignHosts);
   await addSecurityHeaders(app);
+  const chunkSize = 256 * 1024;
   // Pulls are mostly random ids, on which harder compression gains little.
   await app.register(compress, {
-    encodings: ['gzip'],
-    zlibOptions: { level: constants.Z_BEST_SPEED },
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize },
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize },
     globalDecompression: false,
   });
   await addApi(app, routes, services);

@@ -4,24 +4,24 @@
 CREATE TABLE person_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
   "name" text,
   "birth_date" text,
   "height_cm" bigint,
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON person_records (user_id, position);
+CREATE INDEX ON person_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('person_records');
 
 CREATE TABLE personal_best_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
   "at" bigint,
   "offset" bigint,
   "precision" text,
@@ -29,15 +29,15 @@ CREATE TABLE personal_best_records (
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON personal_best_records (user_id, position);
+CREATE INDEX ON personal_best_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('personal_best_records');
 
 CREATE TABLE zone_limits_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
   "at" bigint,
   "offset" bigint,
   "precision" text,
@@ -46,15 +46,15 @@ CREATE TABLE zone_limits_records (
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON zone_limits_records (user_id, position);
+CREATE INDEX ON zone_limits_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('zone_limits_records');
 
 CREATE TABLE reading_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
   "at" bigint,
   "offset" bigint,
   "precision" text,
@@ -67,15 +67,15 @@ CREATE TABLE reading_records (
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON reading_records (user_id, position);
+CREATE INDEX ON reading_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('reading_records');
 
 CREATE TABLE low_reading_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
   "at" bigint,
   "offset" bigint,
   "precision" text,
@@ -85,15 +85,15 @@ CREATE TABLE low_reading_records (
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON low_reading_records (user_id, position);
+CREATE INDEX ON low_reading_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('low_reading_records');
 
 CREATE TABLE symptoms_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
   "at" bigint,
   "offset" bigint,
   "precision" text,
@@ -108,15 +108,15 @@ CREATE TABLE symptoms_records (
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON symptoms_records (user_id, position);
+CREATE INDEX ON symptoms_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('symptoms_records');
 
 CREATE TABLE dose_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
   "at" bigint,
   "offset" bigint,
   "precision" text,
@@ -128,102 +128,109 @@ CREATE TABLE dose_records (
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON dose_records (user_id, position);
+CREATE INDEX ON dose_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('dose_records');
 
 -- Keeps the greater version of each record, and returns the new head.
 CREATE FUNCTION upsert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$
 BEGIN
   IF upserts ? 'person' THEN
-    WITH written AS (
-      INSERT INTO person_records AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), "name", "birthDate", "heightCm", _extra
-      FROM jsonb_to_recordset(upserts -> 'person')
-        AS pushed(_id uuid, _person uuid, _version text, "name" text, "birthDate" text, "heightCm" bigint, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, "name", "birth_date", "height_cm", extra) =
-        (excluded.person_id, excluded.version, excluded.position, excluded."name", excluded."birth_date", excluded."height_cm", excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM person_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::person_records, n
+        FROM jsonb_array_elements_text(upserts -> 'person') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "birth_date", "height_cm", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."birth_date", excluded."height_cm", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'personalBest' THEN
-    WITH written AS (
-      INSERT INTO personal_best_records AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "value", _extra
-      FROM jsonb_to_recordset(upserts -> 'personalBest')
-        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "value" double precision, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, "at", "offset", "precision", "value", extra) =
-        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."value", excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM personal_best_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::personal_best_records, n
+        FROM jsonb_array_elements_text(upserts -> 'personalBest') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO personal_best_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."value", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO personal_best_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."value", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "value", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."value", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'zoneLimits' THEN
-    WITH written AS (
-      INSERT INTO zone_limits_records AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "green", "yellow", _extra
-      FROM jsonb_to_recordset(upserts -> 'zoneLimits')
-        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "green" bigint, "yellow" bigint, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, "at", "offset", "precision", "green", "yellow", extra) =
-        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."green", excluded."yellow", excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM zone_limits_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::zone_limits_records, n
+        FROM jsonb_array_elements_text(upserts -> 'zoneLimits') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO zone_limits_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO zone_limits_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "green", "yellow", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."green", excluded."yellow", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'reading' THEN
-    WITH written AS (
-      INSERT INTO reading_records AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "type", "value", "blows", "reliever", "source", _extra
-      FROM jsonb_to_recordset(upserts -> 'reading')
-        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "type" text, "value" double precision, "blows" jsonb, "reliever" text, "source" text, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, "at", "offset", "precision", "note", "type", "value", "blows", "reliever", "source", extra) =
-        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded."blows", excluded."reliever", excluded."source", excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM reading_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::reading_records, n
+        FROM jsonb_array_elements_text(upserts -> 'reading') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "type", "value", "blows", "reliever", "source", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded."blows", excluded."reliever", excluded."source", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'lowReading' THEN
-    WITH written AS (
-      INSERT INTO low_reading_records AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "type", "value", _extra
-      FROM jsonb_to_recordset(upserts -> 'lowReading')
-        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "type" text, "value" double precision, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, "at", "offset", "precision", "note", "type", "value", extra) =
-        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM low_reading_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::low_reading_records, n
+        FROM jsonb_array_elements_text(upserts -> 'lowReading') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO low_reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO low_reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "type", "value", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'symptoms' THEN
-    WITH written AS (
-      INSERT INTO symptoms_records AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "cough", "wheeze", "breathless", "nightWaking", "activityLimited", "tooBreathless", "triggers", _extra
-      FROM jsonb_to_recordset(upserts -> 'symptoms')
-        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "cough" double precision, "wheeze" double precision, "breathless" double precision, "nightWaking" double precision, "activityLimited" boolean, "tooBreathless" boolean, "triggers" jsonb, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, "at", "offset", "precision", "note", "cough", "wheeze", "breathless", "night_waking", "activity_limited", "too_breathless", "triggers", extra) =
-        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."cough", excluded."wheeze", excluded."breathless", excluded."night_waking", excluded."activity_limited", excluded."too_breathless", excluded."triggers", excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM symptoms_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::symptoms_records, n
+        FROM jsonb_array_elements_text(upserts -> 'symptoms') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO symptoms_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."cough", (r)."wheeze", (r)."breathless", (r)."night_waking", (r)."activity_limited", (r)."too_breathless", (r)."triggers", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO symptoms_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."cough", (r)."wheeze", (r)."breathless", (r)."night_waking", (r)."activity_limited", (r)."too_breathless", (r)."triggers", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "cough", "wheeze", "breathless", "night_waking", "activity_limited", "too_breathless", "triggers", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."cough", excluded."wheeze", excluded."breathless", excluded."night_waking", excluded."activity_limited", excluded."too_breathless", excluded."triggers", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'dose' THEN
-    WITH written AS (
-      INSERT INTO dose_records AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), "at", "offset", "precision", "note", "medicineId", "purpose", "status", "amount", _extra
-      FROM jsonb_to_recordset(upserts -> 'dose')
-        AS pushed(_id uuid, _person uuid, _version text, "at" bigint, "offset" bigint, "precision" text, "note" text, "medicineId" uuid, "purpose" text, "status" text, "amount" double precision, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, "at", "offset", "precision", "note", "medicine_id", "purpose", "status", "amount", extra) =
-        (excluded.person_id, excluded.version, excluded.position, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."medicine_id", excluded."purpose", excluded."status", excluded."amount", excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM dose_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::dose_records, n
+        FROM jsonb_array_elements_text(upserts -> 'dose') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO dose_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO dose_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "medicine_id", "purpose", "status", "amount", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."medicine_id", excluded."purpose", excluded."status", excluded."amount", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   RETURN head;
 END $$;
@@ -235,125 +242,130 @@ RETURNS bigint LANGUAGE plpgsql AS $$
 DECLARE doomed uuid[]; added bigint;
 BEGIN
   SELECT array_agg(id), CASE WHEN bool_or(kind IN ('person', 'medicine')) THEN 0 ELSE sweep_from END
-  INTO doomed, sweep_from FROM deletions WHERE user_id = me AND position > pushed_end;
+  INTO doomed, sweep_from FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found;
   IF doomed IS NOT NULL THEN DELETE FROM person_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'person' THEN
     WITH gone AS (
-      DELETE FROM person_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      DELETE FROM person_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM person_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'person', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM personal_best_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'personalBest' THEN
     WITH gone AS (
-      DELETE FROM personal_best_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      DELETE FROM personal_best_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM personal_best_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'personalBest', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM zone_limits_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'zoneLimits' THEN
     WITH gone AS (
-      DELETE FROM zone_limits_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      DELETE FROM zone_limits_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM zone_limits_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'zoneLimits', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM reading_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'reading' THEN
     WITH gone AS (
-      DELETE FROM reading_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      DELETE FROM reading_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM reading_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'reading', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM low_reading_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'lowReading' THEN
     WITH gone AS (
-      DELETE FROM low_reading_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      DELETE FROM low_reading_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM low_reading_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'lowReading', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM symptoms_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'symptoms' THEN
     WITH gone AS (
-      DELETE FROM symptoms_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id) OFFSET 0)
+      DELETE FROM symptoms_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM symptoms_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'symptoms', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM dose_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'dose' THEN
     WITH gone AS (
-      DELETE FROM dose_records AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (held.id, held.person_id, held."medicine_id") OFFSET 0)
+      DELETE FROM dose_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM dose_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'dose', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
   RETURN head;
 END $$;
 
--- Envelopes as JSON text, in the order of their positions.
+-- Envelopes as JSON text, with commas between them.
 CREATE FUNCTION changes_between(me uuid, seen bigint, records_end bigint, deletions_end bigint)
-RETURNS refcursor LANGUAGE plpgsql AS $$
-DECLARE changes refcursor;
+RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  OPEN changes NO SCROLL FOR
-    (SELECT position, concat('{"kind":"person', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM person_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+  RETURN (SELECT coalesce(string_agg(envelope, ','), '') FROM (
+    SELECT concat('{"kind":"person', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM person_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
-    (SELECT position, concat('{"kind":"personalBest', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"value":' || "value"::text, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM personal_best_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    SELECT concat('{"kind":"personalBest', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"value":' || "value"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM personal_best_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
-    (SELECT position, concat('{"kind":"zoneLimits', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"green":' || "green"::text, '"yellow":' || "yellow"::text, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM zone_limits_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    SELECT concat('{"kind":"zoneLimits', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"green":' || "green"::text, '"yellow":' || "yellow"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM zone_limits_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
-    (SELECT position, concat('{"kind":"reading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"type":' || to_json("type")::text, '"value":' || "value"::text, '"blows":' || "blows"::text, '"reliever":' || to_json("reliever")::text, '"source":' || to_json("source")::text, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM reading_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    SELECT concat('{"kind":"reading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"type":"' || "type"::text || '"', '"value":' || "value"::text, '"blows":' || "blows"::text, '"reliever":"' || "reliever"::text || '"', '"source":"' || "source"::text || '"', substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM reading_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
-    (SELECT position, concat('{"kind":"lowReading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"type":' || to_json("type")::text, '"value":' || "value"::text, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM low_reading_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    SELECT concat('{"kind":"lowReading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"type":"' || "type"::text || '"', '"value":' || "value"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM low_reading_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
-    (SELECT position, concat('{"kind":"symptoms', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"cough":' || "cough"::text, '"wheeze":' || "wheeze"::text, '"breathless":' || "breathless"::text, '"nightWaking":' || "night_waking"::text, '"activityLimited":' || "activity_limited"::text, '"tooBreathless":' || "too_breathless"::text, '"triggers":' || "triggers"::text, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM symptoms_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    SELECT concat('{"kind":"symptoms', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"cough":' || "cough"::text, '"wheeze":' || "wheeze"::text, '"breathless":' || "breathless"::text, '"nightWaking":' || "night_waking"::text, '"activityLimited":' || "activity_limited"::text, '"tooBreathless":' || "too_breathless"::text, '"triggers":' || "triggers"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM symptoms_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
-    (SELECT position, concat('{"kind":"dose', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":' || to_json("precision")::text, '"note":' || to_json("note")::text, '"medicineId":' || to_json("medicine_id")::text, '"purpose":' || to_json("purpose")::text, '"status":' || to_json("status")::text, '"amount":' || "amount"::text, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM dose_records WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    SELECT concat('{"kind":"dose', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"medicineId":"' || "medicine_id"::text || '"', '"purpose":"' || "purpose"::text || '"', '"status":"' || "status"::text || '"', '"amount":' || "amount"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM dose_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
-    (SELECT position, concat('{"kind":"', kind, '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":null}')
-     FROM deletions WHERE user_id = me AND position > seen AND position <= deletions_end ORDER BY position)
-    ORDER BY position;
-  RETURN changes;
+    SELECT concat('{"kind":"', kind, '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":null}')
+     FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > seen AND position <= deletions_end ORDER BY position) AS found
+  ) AS changes(envelope));
 END $$;
 
 CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN

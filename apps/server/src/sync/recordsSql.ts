@@ -9,62 +9,77 @@ const each = (write: (table: RecordTable) => string, separator = '\n'): string =
 const list = ({ columns }: RecordTable, write: (column: Column) => string): string =>
   columns.map(write).join(', ');
 
+// A plan made while a table is empty sees no difference between its two indexes, and the wrong one makes a
+// sync scan the whole diary. So only a query that says "position > 0" can use the index on positions, and
+// such a query asks for an order that only this index gives.
+const between = (table: string, after: string, until: string) =>
+  `(SELECT * FROM ${table} WHERE user_id = me AND position > 0 AND position > ${after} AND position <= ${until} ORDER BY position) AS found`;
+const isDeleted = (id: string) => `EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, ${id}) OFFSET 0)`;
+
 const createTable = ({ name, columns }: RecordTable) => `
 CREATE TABLE ${name} (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
+  position bigint NOT NULL,
   person_id uuid NOT NULL,
   version text COLLATE "C" NOT NULL,
-  position bigint NOT NULL,
 ${columns.map((column) => `  ${column.name} ${column.type},`).join('\n')}
   extra text,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON ${name} (user_id, position);
+CREATE INDEX ON ${name} (user_id, position) WHERE position > 0;
 CALL own_rows_only('${name}');`;
 
+const changing = ({ columns }: RecordTable, prefix = ''): string =>
+  ['person_id', 'version', ...columns.map(({ name }) => name), 'extra']
+    .map((name) => prefix + name)
+    .join(', ');
+
+// New rows take a plain INSERT, which is quicker than ON CONFLICT; the lock on the head rules out a race.
 const upsert = (table: RecordTable) => `
   IF upserts ? '${table.kind}' THEN
-    WITH written AS (
-      INSERT INTO ${table.name} AS held
-      SELECT me, _id, _person, _version, head + row_number() OVER (), ${list(table, ({ field }) => `"${field}"`)}, _extra
-      FROM jsonb_to_recordset(upserts -> '${table.kind}')
-        AS pushed(_id uuid, _person uuid, _version text, ${list(table, ({ field, type }) => `"${field}" ${type}`)}, _extra text)
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET (person_id, version, position, ${list(table, ({ name }) => name)}, extra) =
-        (excluded.person_id, excluded.version, excluded.position, ${list(table, ({ name }) => `excluded.${name}`)}, excluded.extra)
-      WHERE excluded.version > held.version
-      RETURNING position
-    ) SELECT coalesce(max(position), head) INTO head FROM written;
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM ${table.name} WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::${table.name}, n
+        FROM jsonb_array_elements_text(upserts -> '${table.kind}') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO ${table.name} SELECT me, (r).id, position, ${changing(table, '(r).')} FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO ${table.name} SELECT me, (r).id, position, ${changing(table, '(r).')} FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, ${changing(table)}) = (excluded.position, ${changing(table, 'excluded.')})
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;`;
 
 const applyDeletions = ({ kind, name, parentColumn }: RecordTable) => `
   IF doomed IS NOT NULL THEN DELETE FROM ${name} WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? '${kind}' THEN
     WITH gone AS (
-      DELETE FROM ${name} AS held WHERE user_id = me AND position > sweep_from AND EXISTS (
-        SELECT FROM deletions WHERE user_id = me AND id IN (${['id', 'person_id', parentColumn ?? []]
+      DELETE FROM ${name} WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM ${between(name, 'sweep_from', 'pushed_end')}
+        WHERE ${['id', 'person_id', parentColumn ?? []]
           .flat()
-          .map((column) => `held.${column}`)
-          .join(', ')}) OFFSET 0)
+          .map((column) => isDeleted(`found.${column}`))
+          .join(' OR ')}))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, '${kind}', person_id, version, head + row_number() OVER () FROM gone
-      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id));
+      WHERE NOT ${isDeleted('gone.id')};
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;`;
 
 const ENVELOPE = `'","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":`;
 
-function member({ field, name, type }: Column): string {
-  const json = type === 'text' || type === 'uuid' ? `to_json(${name})` : name;
-  return `'"${field}":' || ${json}::text`;
+function member({ field, name, type, isWord }: Column): string {
+  if (isWord) return `'"${field}":"' || ${name}::text || '"'`;
+  return `'"${field}":' || ${type === 'text' ? `to_json(${name})` : name}::text`;
 }
 
 const changes = (table: RecordTable) => `
-    (SELECT position, concat('{"kind":"${table.kind}', ${ENVELOPE}{',
-       concat_ws(',', ${list(table, member)}, substr(left(extra, -1), 2)), '}}') AS envelope
-     FROM ${table.name} WHERE user_id = me AND position > seen AND position <= records_end ORDER BY position)
+    SELECT concat('{"kind":"${table.kind}', ${ENVELOPE}{',
+       concat_ws(',', ${list(table, member)}, substr(left(extra, -1), 2)), '}}')
+     FROM ${between(table.name, 'seen', 'records_end')}
     UNION ALL`;
 
 const ownerKinds = new Set(['person', ...recordTables.flatMap(({ parentKind }) => parentKind ?? [])]);
@@ -87,20 +102,18 @@ RETURNS bigint LANGUAGE plpgsql AS $$
 DECLARE doomed uuid[]; added bigint;
 BEGIN
   SELECT array_agg(id), CASE WHEN bool_or(kind IN (${[...ownerKinds].map((kind) => `'${kind}'`).join(', ')})) THEN 0 ELSE sweep_from END
-  INTO doomed, sweep_from FROM deletions WHERE user_id = me AND position > pushed_end;${each(applyDeletions, '')}
+  INTO doomed, sweep_from FROM ${between('deletions', 'pushed_end', 'head')};${each(applyDeletions, '')}
   RETURN head;
 END $$;
 
--- Envelopes as JSON text, in the order of their positions.
+-- Envelopes as JSON text, with commas between them.
 CREATE FUNCTION changes_between(me uuid, seen bigint, records_end bigint, deletions_end bigint)
-RETURNS refcursor LANGUAGE plpgsql AS $$
-DECLARE changes refcursor;
+RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  OPEN changes NO SCROLL FOR${each(changes, '')}
-    (SELECT position, concat('{"kind":"', kind, ${ENVELOPE}null}')
-     FROM deletions WHERE user_id = me AND position > seen AND position <= deletions_end ORDER BY position)
-    ORDER BY position;
-  RETURN changes;
+  RETURN (SELECT coalesce(string_agg(envelope, ','), '') FROM (${each(changes, '')}
+    SELECT concat('{"kind":"', kind, ${ENVELOPE}null}')
+     FROM ${between('deletions', 'seen', 'deletions_end')}
+  ) AS changes(envelope));
 END $$;
 
 CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN

@@ -3,9 +3,6 @@ import { SYNC_PROTOCOL, syncApi } from '@asthma-diary/core/api/sync';
 import { JsonText, route } from '../http/route';
 import { preparePush } from './push';
 
-/** About 4,000 entries. */
-const PAGE_BYTES = 1024 * 1024;
-
 interface Outcome {
   /** Null if the account is gone. */
   recognised: boolean | null;
@@ -21,7 +18,7 @@ export const syncRoute = route(
   async ({ body: { protocol, cursor, records }, caller, db, settings }) => {
     if (protocol !== SYNC_PROTOCOL)
       throw new ApiError('unsupportedProtocol', `This server speaks sync protocol ${SYNC_PROTOCOL}.`);
-    const { refused, liveIndexes, upserts, removals } = preparePush(records);
+    const { refused, liveIndexes, upserts, removals, longest } = preparePush(records);
     const [outcome] = await db.query<Outcome>(
       `SELECT recognised, storage_full, records, reached::float8, head::float8, head_token
      FROM sync($1, $2, $3, $4, $5::text::jsonb, $6::text::jsonb, $7, $8, $9)`,
@@ -33,8 +30,8 @@ export const syncRoute = route(
         upserts,
         removals,
         Buffer.byteLength(upserts ?? '') + (removals?.length ?? 0),
+        longest,
         settings.bytesPerUser,
-        PAGE_BYTES,
       ],
     );
     if (!outcome || outcome.recognised === null)
@@ -46,7 +43,7 @@ export const syncRoute = route(
     const next = { position: outcome.reached, commit: outcome.head, token: outcome.head_token };
     // Postgres has written the page as JSON already.
     return new JsonText(
-      `{"outcome":"synced","refused":${JSON.stringify(refused)},"cursor":${JSON.stringify(next)},"records":${outcome.records}}`,
+      `{"outcome":"synced","refused":${JSON.stringify(refused)},"cursor":${JSON.stringify(next)},"records":[${outcome.records}]}`,
     );
   },
 );

@@ -6,6 +6,8 @@ export interface Column {
   field: string;
   name: string;
   type: 'bigint' | 'double precision' | 'boolean' | 'uuid' | 'text' | 'jsonb';
+  /** An id or one of a fixed list, which JSON never has to escape. */
+  isWord: boolean;
 }
 
 export interface RecordTable {
@@ -28,14 +30,18 @@ const SQL_TYPES: Record<string, Column['type']> = {
 
 function tableOf(kind: Kind): RecordTable {
   const { schema, parent } = definitionOf(kind);
-  const properties = z.toJSONSchema(schema).properties as Record<string, { type?: string; format?: string }>;
+  const properties = z.toJSONSchema(schema).properties as Record<
+    string,
+    { type?: string; format?: string; enum?: unknown[] }
+  >;
   return {
     kind,
     name: `${snakeCase(kind)}_records`,
-    columns: Object.entries(properties).map(([field, { type = '', format = '' }]) => ({
+    columns: Object.entries(properties).map(([field, { type = '', format = '', enum: choices }]) => ({
       field,
       name: `"${snakeCase(field)}"`,
       type: SQL_TYPES[format] ?? SQL_TYPES[type] ?? 'jsonb',
+      isWord: format === 'uuid' || (type === 'string' && choices !== undefined),
     })),
     parentColumn: parent && `"${snakeCase(parent)}_id"`,
     parentKind: parent,
