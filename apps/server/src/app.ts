@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/accountRoutes';
 import { finishDeletions } from './accounts/deletion';
 import { resetRoutes } from './accounts/resetRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
+import { catalogRoutes } from './catalog/catalog';
 import { addApi } from './http/api';
 import { sendFailure } from './http/failures';
 import { refuseForeignHosts } from './http/localOnly';
@@ -14,7 +15,7 @@ import type { Services } from './http/route';
 import { syncRoute } from './sync/route';
 import { addSecurityHeaders, isScreenRequest, serveWebApp } from './web/webApp';
 
-export const routes = [...signInRoutes, ...resetRoutes, ...accountRoutes, syncRoute];
+export const routes = [...signInRoutes, ...resetRoutes, ...accountRoutes, syncRoute, ...catalogRoutes];
 
 export async function buildApp(services: Services, { webFolder, log }: { webFolder?: string; log: Log }) {
   const { trustedProxies, publicUrl } = services.settings;

@@ -1,6 +1,7 @@
 import { drawChart, grainOf, type Panel } from '@asthma-diary/core/chart/chart';
 import { readingPanel } from '@asthma-diary/core/chart/readingPanel';
 import { reliefPanel, symptomPanels } from '@asthma-diary/core/chart/symptomPanels';
+import { isReliefTaken } from '@asthma-diary/core/doses/dose';
 import { summariseReadings } from '@asthma-diary/core/figures/summaries';
 import type { ReportContent } from '@asthma-diary/core/report/content';
 import type { Wording } from '@asthma-diary/core/wording/wording';
@@ -30,7 +31,7 @@ export function writeCourse(sheet: Sheet, content: ReportContent, wording: Wordi
   const has = {
     flow: readings.length > 0,
     symptoms: entries.some(({ kind }) => kind === 'symptoms'),
-    doses: entries.some(({ kind }) => kind === 'dose'),
+    doses: entries.some((entry) => entry.kind === 'dose' && isReliefTaken(entry)),
   };
   const panels = [
     ...(has.flow

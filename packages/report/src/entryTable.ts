@@ -1,11 +1,17 @@
 import { describeEntry, describeRating } from '@asthma-diary/core/history/describe';
+import type { Entry } from '@asthma-diary/core/history/entry';
 import type { ReportContent } from '@asthma-diary/core/report/content';
 import { dateOf } from '@asthma-diary/core/time/moment';
 import type { Wording } from '@asthma-diary/core/wording/wording';
+import { groups } from 'd3-array';
 import type { Sheet } from './sheet';
 import { type TableRow, writeTable } from './table';
 
 const WIDTHS = { date: 88, time: 44, entry: 92, value: 56, source: 54, details: undefined };
+
+/** A day's doses that went to plan share one row, so that they do not drown the rest. */
+const isRoutine = (entry: Entry): boolean =>
+  entry.kind === 'dose' && entry.status === 'taken' && entry.dueDate === dateOf(entry) && !entry.note;
 
 /** `onPage` hears the share of the entries that is done. */
 export async function writeEntryTable(
@@ -15,7 +21,7 @@ export async function writeEntryTable(
   onPage: (share: number) => Promise<void>,
 ): Promise<void> {
   const { t, format } = wording;
-  const rows = entries.map((entry): TableRow => {
+  function rowOf(entry: Entry): TableRow {
     const { title, value = '', rating, source = '', details } = describeEntry(entry, context, wording);
     const facts = [...(rating ? [describeRating(rating, wording)] : []), ...details].join(' · ');
     return {
@@ -30,6 +36,27 @@ export async function writeEntryTable(
       grouped: true,
       strong: rating?.zone === 'red' || entry.kind === 'lowReading',
     };
+  }
+  function routineRow(date: string, doses: Entry[]): TableRow {
+    const listed = groups(doses, (dose) => describeEntry(dose, context, wording).title).map(
+      ([name, taken]) =>
+        `${name} ${taken.map((dose) => `${format.time(dose)} (${'amount' in dose ? format.number(dose.amount) : ''})`).join(', ')}`,
+    );
+    return {
+      cells: [
+        format.date(date, 'weekdayYear'),
+        '',
+        `${t('medicines.report.routine')}: ${listed.join(' · ')}`,
+      ],
+      grouped: true,
+    };
+  }
+  const rows = groups(entries, dateOf).flatMap(([date, ofDay]) => {
+    const routine = ofDay.filter(isRoutine);
+    return [
+      ...ofDay.filter((entry) => !isRoutine(entry)).map(rowOf),
+      ...(routine.length > 0 ? [routineRow(date, routine)] : []),
+    ];
   });
   const columns = (Object.keys(WIDTHS) as (keyof typeof WIDTHS)[]).map((name) => ({
     title: t(`report.columns.${name}`),

@@ -1,12 +1,15 @@
 /// <reference path="./pdfkit-output.d.ts" />
 /** The doctor's PDF. The same code makes it on phones, in browsers and in Node. */
+
 import { diaryDays } from '@asthma-diary/core/history/days';
+import { describeMedicine } from '@asthma-diary/core/medicines/describe';
 import type { ReportContent } from '@asthma-diary/core/report/content';
 import type { Wording } from '@asthma-diary/core/wording/wording';
 import { toBytes } from 'pdfkit/output';
 import { writeCourse, writeOtherCharts } from './charts';
 import { writeEntryTable } from './entryTable';
 import { type LoadFont, loadFonts } from './fonts';
+import { writeMedicineTable } from './medicineTable';
 import { createSheet, type Sheet, textStyles } from './sheet';
 import { controlTiles, latestTiles, peakFlowTiles, personTiles } from './summary';
 import { writeTiles } from './tiles';
@@ -64,7 +67,11 @@ export async function makeReport(
   { wording, loadFont, onProgress }: ReportOptions,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { t, language, region = '' } = wording;
-  const usersText = [content.person.name, ...content.entries.map(({ note }) => note)].join('');
+  const usersText = [
+    content.person.name,
+    ...content.entries.map(({ note }) => note),
+    ...content.context.medicines.map(describeMedicine),
+  ].join('');
   const fonts = await loadFonts(loadFont, usersText);
   const sheet = createSheet(fonts, {
     size: LETTER_REGIONS.includes(region) ? 'LETTER' : 'A4',
@@ -74,6 +81,7 @@ export async function makeReport(
   const bytes = toBytes(sheet.doc);
 
   writeFirstPage(sheet, content, wording);
+  await writeMedicineTable(sheet, content, wording);
   await onProgress?.(0.1);
   writeOtherCharts(sheet, content, wording);
   await writeEntryTable(sheet, content, wording, async (share) => onProgress?.(0.1 + share * 0.8));

@@ -7,6 +7,7 @@ export interface Column {
 }
 
 export interface TableRow {
+  /** With fewer cells than columns, the last takes the rest of the line. */
   cells: string[];
   /** The first cell is printed, under a rule, only when it changes or a page begins. */
   grouped?: boolean;
@@ -31,7 +32,17 @@ export async function writeTable(
   const lineHeight = lineHeightOf(textStyles.table);
   const linesPerPage = Math.floor((sheet.bottom - sheet.top - 30) / lineHeight);
   const wrapped = (cells: string[], style: TextStyle) =>
-    cells.map((cell, index) => (cell ? sheet.wrap(cell, (widths[index] ?? 0) - 5, style) : []));
+    cells.map((cell, index) =>
+      cell
+        ? sheet.wrap(
+            cell,
+            ((index === cells.length - 1 ? undefined : lefts[index + 1]) ?? sheet.right) -
+              (lefts[index] ?? 0) -
+              5,
+            style,
+          )
+        : [],
+    );
 
   function writeCells(cells: string[][], style: TextStyle): void {
     const heights = cells.map((lines, index) =>

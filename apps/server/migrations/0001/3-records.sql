@@ -111,6 +111,102 @@ CREATE TABLE symptoms_records (
 CREATE INDEX ON symptoms_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('symptoms_records');
 
+CREATE TABLE medicine_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "name" text,
+  "strength" text,
+  "substance" text,
+  "form" text,
+  "codes" jsonb,
+  "low_stock_days" bigint,
+  "low_stock_units" bigint,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON medicine_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('medicine_records');
+
+CREATE TABLE schedule_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "medicine_id" uuid,
+  "slots" jsonb,
+  "weekdays" jsonb,
+  "every_days" bigint,
+  "start" text,
+  "end" text,
+  "steps" jsonb,
+  "as_needed" double precision,
+  "reliever" boolean,
+  "stopped" boolean,
+  "replaces" jsonb,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON schedule_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('schedule_records');
+
+CREATE TABLE stock_change_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "note" text,
+  "medicine_id" uuid,
+  "change" text,
+  "units" double precision,
+  "expiry" text,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON stock_change_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('stock_change_records');
+
+CREATE TABLE medicine_reminder_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "medicine_id" uuid,
+  "enabled" boolean,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON medicine_reminder_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('medicine_reminder_records');
+
+CREATE TABLE measure_reminder_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "reading_type" text,
+  "time" text,
+  "days" jsonb,
+  "enabled" boolean,
+  "since" bigint,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON measure_reminder_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('measure_reminder_records');
+
 CREATE TABLE dose_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
@@ -125,6 +221,9 @@ CREATE TABLE dose_records (
   "purpose" text,
   "status" text,
   "amount" double precision,
+  "due_date" text,
+  "due_time" text,
+  "slot_id" uuid,
   extra text,
   PRIMARY KEY (user_id, id)
 );
@@ -218,6 +317,76 @@ BEGIN
       ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "cough", "wheeze", "breathless", "night_waking", "activity_limited", "too_breathless", "triggers", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."cough", excluded."wheeze", excluded."breathless", excluded."night_waking", excluded."activity_limited", excluded."too_breathless", excluded."triggers", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
+  IF upserts ? 'medicine' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM medicine_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::medicine_records, n
+        FROM jsonb_array_elements_text(upserts -> 'medicine') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO medicine_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."strength", (r)."substance", (r)."form", (r)."codes", (r)."low_stock_days", (r)."low_stock_units", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO medicine_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."strength", (r)."substance", (r)."form", (r)."codes", (r)."low_stock_days", (r)."low_stock_units", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "strength", "substance", "form", "codes", "low_stock_days", "low_stock_units", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."strength", excluded."substance", excluded."form", excluded."codes", excluded."low_stock_days", excluded."low_stock_units", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
+  IF upserts ? 'schedule' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM schedule_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::schedule_records, n
+        FROM jsonb_array_elements_text(upserts -> 'schedule') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO schedule_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."slots", (r)."weekdays", (r)."every_days", (r)."start", (r)."end", (r)."steps", (r)."as_needed", (r)."reliever", (r)."stopped", (r)."replaces", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO schedule_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."slots", (r)."weekdays", (r)."every_days", (r)."start", (r)."end", (r)."steps", (r)."as_needed", (r)."reliever", (r)."stopped", (r)."replaces", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "medicine_id", "slots", "weekdays", "every_days", "start", "end", "steps", "as_needed", "reliever", "stopped", "replaces", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."medicine_id", excluded."slots", excluded."weekdays", excluded."every_days", excluded."start", excluded."end", excluded."steps", excluded."as_needed", excluded."reliever", excluded."stopped", excluded."replaces", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
+  IF upserts ? 'stockChange' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM stock_change_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::stock_change_records, n
+        FROM jsonb_array_elements_text(upserts -> 'stockChange') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO stock_change_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."change", (r)."units", (r)."expiry", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO stock_change_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."change", (r)."units", (r)."expiry", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "medicine_id", "change", "units", "expiry", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."medicine_id", excluded."change", excluded."units", excluded."expiry", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
+  IF upserts ? 'medicineReminder' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM medicine_reminder_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::medicine_reminder_records, n
+        FROM jsonb_array_elements_text(upserts -> 'medicineReminder') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO medicine_reminder_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."medicine_id", (r)."enabled", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO medicine_reminder_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."medicine_id", (r)."enabled", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "medicine_id", "enabled", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."medicine_id", excluded."enabled", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
+  IF upserts ? 'measureReminder' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM measure_reminder_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::measure_reminder_records, n
+        FROM jsonb_array_elements_text(upserts -> 'measureReminder') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO measure_reminder_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."reading_type", (r)."time", (r)."days", (r)."enabled", (r)."since", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO measure_reminder_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."reading_type", (r)."time", (r)."days", (r)."enabled", (r)."since", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "reading_type", "time", "days", "enabled", "since", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."reading_type", excluded."time", excluded."days", excluded."enabled", excluded."since", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
   IF upserts ? 'dose' THEN
     WITH pushed AS MATERIALIZED (
       SELECT r, head + n AS position, (SELECT version FROM dose_records WHERE (user_id, id) = (me, (r).id)) AS held
@@ -226,10 +395,10 @@ BEGIN
         FROM jsonb_array_elements_text(upserts -> 'dose') WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
-      INSERT INTO dose_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r).extra FROM pushed WHERE held IS NULL
+      INSERT INTO dose_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r)."due_date", (r)."due_time", (r)."slot_id", (r).extra FROM pushed WHERE held IS NULL
     ), changed AS (
-      INSERT INTO dose_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r).extra FROM pushed WHERE (r).version > held
-      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "medicine_id", "purpose", "status", "amount", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."medicine_id", excluded."purpose", excluded."status", excluded."amount", excluded.extra)
+      INSERT INTO dose_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r)."due_date", (r)."due_time", (r)."slot_id", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "medicine_id", "purpose", "status", "amount", "due_date", "due_time", "slot_id", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."medicine_id", excluded."purpose", excluded."status", excluded."amount", excluded."due_date", excluded."due_time", excluded."slot_id", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   RETURN head;
@@ -315,6 +484,66 @@ BEGIN
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM medicine_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'medicine' THEN
+    WITH gone AS (
+      DELETE FROM medicine_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM medicine_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'medicine', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM schedule_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'schedule' THEN
+    WITH gone AS (
+      DELETE FROM schedule_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM schedule_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'schedule', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM stock_change_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'stockChange' THEN
+    WITH gone AS (
+      DELETE FROM stock_change_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM stock_change_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'stockChange', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM medicine_reminder_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'medicineReminder' THEN
+    WITH gone AS (
+      DELETE FROM medicine_reminder_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM medicine_reminder_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'medicineReminder', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM measure_reminder_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'measureReminder' THEN
+    WITH gone AS (
+      DELETE FROM measure_reminder_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM measure_reminder_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'measureReminder', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
   IF doomed IS NOT NULL THEN DELETE FROM dose_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'dose' THEN
     WITH gone AS (
@@ -359,8 +588,28 @@ BEGIN
        concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"cough":' || "cough"::text, '"wheeze":' || "wheeze"::text, '"breathless":' || "breathless"::text, '"nightWaking":' || "night_waking"::text, '"activityLimited":' || "activity_limited"::text, '"tooBreathless":' || "too_breathless"::text, '"triggers":' || "triggers"::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM symptoms_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
+    SELECT concat('{"kind":"medicine', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"name":' || to_json("name")::text, '"strength":' || to_json("strength")::text, '"substance":' || to_json("substance")::text, '"form":"' || "form"::text || '"', '"codes":' || "codes"::text, '"lowStockDays":' || "low_stock_days"::text, '"lowStockUnits":' || "low_stock_units"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM medicine_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
+    SELECT concat('{"kind":"schedule', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"medicineId":"' || "medicine_id"::text || '"', '"slots":' || "slots"::text, '"weekdays":' || "weekdays"::text, '"everyDays":' || "every_days"::text, '"start":' || to_json("start")::text, '"end":' || to_json("end")::text, '"steps":' || "steps"::text, '"asNeeded":' || "as_needed"::text, '"reliever":' || "reliever"::text, '"stopped":' || "stopped"::text, '"replaces":' || "replaces"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM schedule_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
+    SELECT concat('{"kind":"stockChange', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"medicineId":"' || "medicine_id"::text || '"', '"change":"' || "change"::text || '"', '"units":' || "units"::text, '"expiry":' || to_json("expiry")::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM stock_change_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
+    SELECT concat('{"kind":"medicineReminder', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"medicineId":"' || "medicine_id"::text || '"', '"enabled":' || "enabled"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM medicine_reminder_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
+    SELECT concat('{"kind":"measureReminder', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"readingType":"' || "reading_type"::text || '"', '"time":' || to_json("time")::text, '"days":' || "days"::text, '"enabled":' || "enabled"::text, '"since":' || "since"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM measure_reminder_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
     SELECT concat('{"kind":"dose', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"medicineId":"' || "medicine_id"::text || '"', '"purpose":"' || "purpose"::text || '"', '"status":"' || "status"::text || '"', '"amount":' || "amount"::text, substr(left(extra, -1), 2)), '}}')
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"medicineId":"' || "medicine_id"::text || '"', '"purpose":"' || "purpose"::text || '"', '"status":"' || "status"::text || '"', '"amount":' || "amount"::text, '"dueDate":' || to_json("due_date")::text, '"dueTime":' || to_json("due_time")::text, '"slotId":"' || "slot_id"::text || '"', substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM dose_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
     SELECT concat('{"kind":"', kind, '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":null}')
@@ -375,6 +624,11 @@ CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM reading_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM low_reading_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM symptoms_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM medicine_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM schedule_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM stock_change_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM medicine_reminder_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM measure_reminder_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM dose_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM deletions AS held WHERE user_id = me);
 
@@ -385,6 +639,11 @@ CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
   DELETE FROM reading_records WHERE user_id = me;
   DELETE FROM low_reading_records WHERE user_id = me;
   DELETE FROM symptoms_records WHERE user_id = me;
+  DELETE FROM medicine_records WHERE user_id = me;
+  DELETE FROM schedule_records WHERE user_id = me;
+  DELETE FROM stock_change_records WHERE user_id = me;
+  DELETE FROM medicine_reminder_records WHERE user_id = me;
+  DELETE FROM measure_reminder_records WHERE user_id = me;
   DELETE FROM dose_records WHERE user_id = me;
   DELETE FROM deletions WHERE user_id = me;
 END;

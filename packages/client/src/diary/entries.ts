@@ -18,6 +18,7 @@ export const loadZones = async (reader: Reader, personId: string): Promise<Store
 
 export const loadEntryContext = async (reader: Reader, personId: string): Promise<EntryContext> => ({
   zones: await loadZones(reader, personId),
+  medicines: await reader.list('medicine', { personId }),
 });
 
 /** Everything recorded on those days, oldest first. */

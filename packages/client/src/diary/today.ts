@@ -4,6 +4,7 @@ import type { Entry } from '@asthma-diary/core/history/entry';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { addDays } from '@asthma-diary/core/time/dates';
 import { dateOf, todayAt } from '@asthma-diary/core/time/moment';
+import { loadRelievers, type Reliever } from '../doses/relief';
 import type { Store } from '../store/store';
 import { loadEntries, loadEntryContext } from './entries';
 
@@ -15,6 +16,7 @@ export interface Today {
   /** From any day. */
   lastPeakFlow?: DiaryRecord<'reading'>;
   hasReadings: boolean;
+  relievers: Reliever[];
 }
 
 /** Dismissing is done on each device by itself, so that one carer cannot hide the card from another. */
@@ -33,6 +35,7 @@ export async function loadToday(store: Store, personId: string): Promise<Today> 
     context,
     dangers: dangersAt(now, recent, context.zones).filter(({ key }) => !dismissed.includes(key)),
     lastPeakFlow,
+    relievers: await loadRelievers(store, personId),
     hasReadings: Boolean(lastPeakFlow) || (await store.list('reading', { personId, newest: 1 })).length > 0,
   };
 }

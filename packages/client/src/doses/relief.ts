@@ -1,33 +1,46 @@
-import { reliefPuffs } from '@asthma-diary/core/doses/dose';
+import { type Dose, reliefPuffs, USUAL_RELIEVER_PUFFS } from '@asthma-diary/core/doses/dose';
+import type { MedicineForm } from '@asthma-diary/core/medicines/medicine';
+import { regimenIn } from '@asthma-diary/core/medicines/status';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import type { LocalDate } from '@asthma-diary/core/time/dates';
 import { type Moment, momentOf } from '@asthma-diary/core/time/moment';
 import type { Reader } from '../store/reader';
-import type { Transaction } from '../store/transaction';
 
-export interface Relief {
+export interface AsNeededDose extends Pick<Dose, 'medicineId' | 'amount'> {
   id: string;
   personId: string;
   moment: Moment;
-  puffs: number;
+  purpose: Exclude<Dose['purpose'], 'scheduled'>;
 }
 
 /** Rescue puffs are recorded once, as a dose, whether they come from Home or from the symptom form. */
-export async function recordRelief(
-  transaction: Transaction,
-  { id, personId, moment, puffs }: Relief,
-): Promise<DiaryRecord<'dose'>> {
-  const dose: DiaryRecord<'dose'> = {
-    kind: 'dose',
-    id,
-    personId,
-    ...momentOf(moment),
-    purpose: 'relief',
-    status: 'taken',
-    amount: puffs,
-  };
-  await transaction.save([dose]);
-  return dose;
+export const asNeededDose = ({ moment, ...dose }: AsNeededDose): DiaryRecord<'dose'> => ({
+  kind: 'dose',
+  ...dose,
+  ...momentOf(moment),
+  status: 'taken',
+});
+
+export interface Reliever {
+  /** Both are absent for someone who has not set one up. */
+  medicineId?: string;
+  name?: string;
+  form: MedicineForm;
+  amount: number;
+}
+
+/** By name, so that their buttons keep their places. Never empty. */
+export async function loadRelievers(reader: Reader, personId: string): Promise<Reliever[]> {
+  const schedules = await reader.list('schedule', { personId });
+  const relievers = (await reader.list('medicine', { personId })).flatMap(({ id, name, form }) => {
+    const { reliever, asNeeded, stopped } = regimenIn(
+      schedules.filter(({ medicineId }) => medicineId === id),
+    );
+    return reliever && asNeeded && !stopped ? { medicineId: id, name, form, amount: asNeeded } : [];
+  });
+  return relievers.length > 0
+    ? relievers.sort((a, b) => a.name.localeCompare(b.name))
+    : [{ form: 'inhaler', amount: USUAL_RELIEVER_PUFFS }];
 }
 
 export const reliefPuffsOn = async (reader: Reader, personId: string, date: LocalDate): Promise<number> =>

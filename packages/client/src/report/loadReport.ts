@@ -8,6 +8,7 @@ import {
 import type { DateRange } from '@asthma-diary/core/time/dates';
 import { todayAt } from '@asthma-diary/core/time/moment';
 import { loadEntries, loadEntryContext } from '../diary/entries';
+import { loadAccounts } from '../medicines/loadMedicines';
 import type { Store } from '../store/store';
 
 export async function loadReport(
@@ -16,11 +17,19 @@ export async function loadReport(
   choice: ReportChoice,
 ): Promise<ReportContent> {
   const chosenIn = async (range: DateRange) =>
-    (await loadEntries(store, person.id, range)).filter((entry) => choice.topics.includes(topicOf(entry)));
+    (await loadEntries(store, person.id, range)).filter(
+      (entry) => entry.kind !== 'stockChange' && choice.topics.includes(topicOf(entry)),
+    );
+  const context = await loadEntryContext(store, person.id);
   return {
     ...choice,
     person,
-    context: await loadEntryContext(store, person.id),
+    context,
+    medicines: await loadAccounts(
+      store,
+      choice.topics.includes('medicines') ? context.medicines : [],
+      choice.range,
+    ),
     entries: await chosenIn(choice.range),
     entriesBefore: await chosenIn(periodBefore(choice.range)),
     madeOn: todayAt(store.now()),

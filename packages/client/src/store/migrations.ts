@@ -16,7 +16,18 @@ const migrations = [
    CREATE INDEX records_by_time ON records (kind, person_id, time) WHERE body IS NOT NULL;
    CREATE INDEX records_by_parent ON records (parent_id, kind, time) WHERE parent_id IS NOT NULL;
    CREATE INDEX records_outbox ON records (dirty, refusal) WHERE dirty = 1;
-   CREATE TABLE notes (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+   CREATE INDEX records_by_due_date ON records (parent_id, kind, body ->> 'dueDate') WHERE body ->> 'dueDate' IS NOT NULL;
+   CREATE TABLE notes (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+
+   -- What a record's children before an instant add up to. Any write to them, or to the record, drops it.
+   CREATE TABLE checkpoints (parent_id TEXT PRIMARY KEY, at INTEGER NOT NULL, state TEXT NOT NULL);
+   CREATE TRIGGER outdate_checkpoints BEFORE INSERT ON records BEGIN
+     DELETE FROM checkpoints
+     WHERE (parent_id = NEW.parent_id AND at > NEW.body ->> 'at')
+        OR (parent_id = NEW.id AND NEW.body IS NULL)
+        OR EXISTS (SELECT 1 FROM records AS replaced WHERE id = NEW.id
+                   AND replaced.parent_id = checkpoints.parent_id AND checkpoints.at > body ->> 'at');
+   END;`,
 ];
 
 export class NewerDatabaseError extends Error {

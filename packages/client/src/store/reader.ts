@@ -10,6 +10,8 @@ export interface Selection {
   parentId?: string;
   /** Days as they were where each entry was made. An open end is unbounded. */
   range?: Partial<DateRange>;
+  /** With `parentId`: the scheduled doses of these days, whenever they were taken. In no particular order. */
+  due?: DateRange;
   /** Fields of the body that must have these values. */
   where?: Record<string, string | number>;
   /** Only this many, the newest. */
@@ -27,12 +29,13 @@ export interface Reader {
 const recordOf = <K extends Kind>({ kind, id, personId, body }: Envelope) =>
   Object.assign(body as object, { kind, id, personId }) as DiaryRecord<K>;
 
-function conditionsOf(kind: Kind, { personId, parentId, range, where = {} }: Selection) {
+function conditionsOf(kind: Kind, { personId, parentId, range, due, where = {} }: Selection) {
   const conditions: [string, ...SqlValue[]][] = [['body IS NOT NULL AND kind = ?', kind]];
   if (personId) conditions.push(['person_id = ?', personId]);
   if (parentId) conditions.push(['parent_id = ?', parentId]);
   if (range?.from) conditions.push(['time >= ?', startOfDate(range.from)]);
   if (range?.to) conditions.push(['time < ?', startOfDate(range.to) + DAY]);
+  if (due) conditions.push(["body ->> 'dueDate' BETWEEN ? AND ?", due.from, due.to]);
   for (const [field, value] of Object.entries(where)) conditions.push(['body ->> ? = ?', field, value]);
   return conditions;
 }
@@ -45,9 +48,11 @@ export const readerOn = (sql: Sql): Reader => ({
 
   async list<K extends Kind>(kind: K, selection: Selection = {}) {
     const conditions = conditionsOf(kind, selection);
+    // Asking for an order would lead SQLite to the index on time, and through all of a medicine's doses.
+    const order = selection.due ? '' : 'ORDER BY time DESC, rowid DESC';
     const newestFirst = await selectEnvelopes(
       sql,
-      `${conditions.map(([condition]) => condition).join(' AND ')} ORDER BY time DESC, rowid DESC LIMIT ?`,
+      `${conditions.map(([condition]) => condition).join(' AND ')} ${order} LIMIT ?`,
       [...conditions.flatMap(([, ...params]) => params), selection.newest ?? -1],
     );
     return newestFirst.reverse().map((envelope) => recordOf<K>(envelope));

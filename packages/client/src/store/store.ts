@@ -21,6 +21,8 @@ export interface Store extends Reader, Pick<Surroundings, 'now' | 'newId'> {
   setNote(key: string, value: unknown): Promise<void>;
   /** For reads that `list` cannot express, such as sums. */
   query: Sql;
+  /** Several reads with no write between them. */
+  snapshot<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   subscribe(listener: ChangeListener): () => void;
   close(): Promise<void>;
 }
@@ -48,6 +50,7 @@ export async function openStore(connection: SqlConnection, surroundings: Surroun
     now: surroundings.now,
     newId: surroundings.newId,
     query,
+    snapshot: database.read,
     transact,
     save: (records) => transact((transaction) => transaction.save(records)),
     remove: (ids) => transact((transaction) => transaction.remove(ids)),

@@ -1,6 +1,8 @@
 /** Puts an entry into words, the same for the history, the Trends table and the PDF. */
+import { describeAmount } from '../medicines/describe';
 import type { Reading } from '../readings/reading';
 import { rateReading, type ZoneHistory, type ZoneRating } from '../readings/zones';
+import type { DiaryRecord } from '../records/registry';
 import {
   isSymptomFree,
   type Severity,
@@ -8,12 +10,14 @@ import {
   type Symptoms,
   symptomScales,
 } from '../symptoms/symptoms';
+import { dateOf } from '../time/moment';
 import type { Wording } from '../wording/wording';
 import type { Entry } from './entry';
 
 /** What a description needs besides the entry. */
 export interface EntryContext {
   zones: ZoneHistory;
+  medicines: DiaryRecord<'medicine'>[];
 }
 
 export interface EntryDescription {
@@ -29,8 +33,8 @@ export interface EntryDescription {
 export const describeRating = ({ zone, percent }: ZoneRating, { t, format }: Wording): string =>
   `${t(`readings.zone.${zone}`)} · ${format.percent(percent)}`;
 
-export const describePuffs = (count: number, { t, format }: Wording): string =>
-  t('symptoms.puffs', { count, amount: format.number(count) });
+export const describePuffs = (count: number, wording: Wording): string =>
+  describeAmount(count, 'inhaler', wording);
 
 export const describeSeverity = (scale: SymptomScale, severity: Severity, { t }: Wording): string =>
   t(`symptoms.${scale === 'nightWaking' ? 'waking' : 'severity'}.${severity}`);
@@ -66,6 +70,32 @@ function symptomDetails(entry: Symptoms, wording: Wording): string[] {
   return details;
 }
 
+function doseDetails(dose: DiaryRecord<'dose'>, { t, format }: Wording): string[] {
+  const { purpose, dueDate, dueTime, medicineId } = dose;
+  if (purpose !== 'scheduled')
+    return medicineId || purpose !== 'relief' ? [t(`medicines.dose.purpose.${purpose}`)] : [];
+  if (!dueDate || !dueTime) return [];
+  const day = dueDate === dateOf(dose) ? '' : `${format.date(dueDate, 'weekday')}, `;
+  return [t('medicines.dose.dueFor', { when: day + format.clockTime(dueTime) })];
+}
+
+function describeMedicineEntry(
+  entry: DiaryRecord<'dose' | 'stockChange'>,
+  { medicines }: EntryContext,
+  wording: Wording,
+): EntryDescription {
+  const { t } = wording;
+  const { name: title = t('symptoms.reliever'), form = 'inhaler' } =
+    medicines.find(({ id }) => id === entry.medicineId) ?? {};
+  if (entry.kind === 'stockChange') {
+    const value = entry.change === 'nextPack' ? undefined : describeAmount(entry.units, form, wording);
+    return { title, value, details: [t(`medicines.stock.change.${entry.change}`)] };
+  }
+  const value =
+    entry.status === 'skipped' ? t('medicines.dose.skipped') : describeAmount(entry.amount, form, wording);
+  return { title, value, details: doseDetails(entry, wording) };
+}
+
 export function describeEntry(entry: Entry, context: EntryContext, wording: Wording): EntryDescription {
   const { t, format } = wording;
   switch (entry.kind) {
@@ -89,6 +119,7 @@ export function describeEntry(entry: Entry, context: EntryContext, wording: Word
         details: symptomDetails(entry, wording),
       };
     case 'dose':
-      return { title: t('symptoms.reliever'), value: describePuffs(entry.amount, wording), details: [] };
+    case 'stockChange':
+      return describeMedicineEntry(entry, context, wording);
   }
 }

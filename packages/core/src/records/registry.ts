@@ -1,10 +1,15 @@
 /** Every kind of record. Storage, sync, backup and deletion all work from this one list. */
+
 import type { z } from 'zod';
 import { doseSchema } from '../doses/dose';
 import { lowReadingSchema } from '../emergency/lowReading';
+import { medicineSchema } from '../medicines/medicine';
+import { scheduleSchema } from '../medicines/schedule';
 import { personSchema } from '../people/person';
 import { readingSchema } from '../readings/reading';
 import { personalBestSchema, zoneLimitsSchema } from '../readings/zones';
+import { measureReminderSchema, medicineReminderSchema } from '../reminders/reminder';
+import { stockChangeSchema } from '../stock/stock';
 import { symptomsSchema } from '../symptoms/symptoms';
 
 export interface KindDefinition {
@@ -21,6 +26,11 @@ export const registry = {
   reading: { schema: readingSchema },
   lowReading: { schema: lowReadingSchema },
   symptoms: { schema: symptomsSchema },
+  medicine: { schema: medicineSchema },
+  schedule: { schema: scheduleSchema, parent: 'medicine' },
+  stockChange: { schema: stockChangeSchema, parent: 'medicine' },
+  medicineReminder: { schema: medicineReminderSchema, parent: 'medicine' },
+  measureReminder: { schema: measureReminderSchema },
   dose: { schema: doseSchema, parent: 'medicine' },
 } satisfies Record<string, KindDefinition>;
 

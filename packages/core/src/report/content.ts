@@ -1,6 +1,8 @@
 /** What goes into the doctor's PDF. */
+
 import type { EntryContext } from '../history/describe';
 import type { Entry } from '../history/entry';
+import type { MedicineAccount } from '../medicines/adherence';
 import type { Person } from '../people/person';
 import { readingTypes } from '../readings/measures';
 import { addDays, type DateRange, dayCount, type LocalDate, lastDays, yearsBetween } from '../time/dates';
@@ -20,13 +22,15 @@ export interface ReportContent extends ReportChoice {
   entries: Entry[];
   /** The same, for the period of equal length before. */
   entriesBefore: Entry[];
+  /** Empty if medicines were left out. */
+  medicines: MedicineAccount[];
   madeOn: LocalDate;
   isSample?: boolean;
 }
 
 export function topicOf(entry: Entry): ReportTopic {
   if (entry.kind === 'symptoms') return 'symptoms';
-  return entry.kind === 'dose' ? 'medicines' : entry.type;
+  return entry.kind === 'dose' || entry.kind === 'stockChange' ? 'medicines' : entry.type;
 }
 
 export const periodBefore = (range: DateRange): DateRange =>

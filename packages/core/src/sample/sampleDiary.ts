@@ -1,7 +1,8 @@
 import type { DiaryRecord } from '../records/registry';
+import { sampleMedicines } from './medicines';
 import { sampleReadings } from './readings';
 import { createStory, type SampleOptions } from './story';
-import { sampleRelief, sampleSymptoms } from './symptoms';
+import { sampleSymptoms } from './symptoms';
 
 /** A believable diary that ends at `now`. The same options give the same records. */
 export function sampleDiary(options: SampleOptions): DiaryRecord[] {
@@ -11,7 +12,7 @@ export function sampleDiary(options: SampleOptions): DiaryRecord[] {
     { kind: 'person', id: personId, personId, name: 'Alex Sample', birthDate: '1988-04-17', heightCm: 172 },
     ...sampleReadings(story),
     ...sampleSymptoms(story),
-    ...sampleRelief(story),
+    ...sampleMedicines(story),
   ];
   return records.filter((record) => !('at' in record) || record.at <= options.now);
 }

@@ -44,7 +44,7 @@ export const sampleSymptoms = (story: Story): DiaryRecord[] =>
 
 const RELIEVER_TIMES = ['17:40', '05:10', '12:20', '22:30'];
 
-export const sampleRelief = (story: Story, medicineId?: string): DiaryRecord<'dose'>[] =>
+export const sampleRelief = (story: Story, medicineId: string): DiaryRecord<'dose'>[] =>
   story.days
     .filter((day) => day.recorded)
     .flatMap((day) =>

@@ -59,11 +59,18 @@ export function partOfDay(moment: Moment): 'morning' | 'evening' | undefined {
 
 /** Corrects an entry's wall-clock time. One made abroad stays in the time zone it was made in. */
 export function moveTo(moment: Moment, date: LocalDate, time: ClockTime): Moment {
-  if (momentAt(moment.at).offset === moment.offset) return momentOn(date, time);
-  const wallTime = Date.parse(`${date}T${time}:00Z`);
-  return { at: wallTime - moment.offset * MINUTE, offset: moment.offset };
+  if (!isAbroad(moment)) return momentOn(date, time);
+  return { at: wallTimeOn(date, time) - moment.offset * MINUTE, offset: moment.offset };
 }
 
 /** An entry that knows only its day, or a part of it, is in the future only if that day is. */
 export const isFuture = (moment: Moment, now: number): boolean =>
   moment.precision ? startOfDate(dateOf(moment)) > now + moment.offset * MINUTE : moment.at > now;
+
+/** Made in another time zone than the one that the phone is in now. */
+export const isAbroad = (moment: Moment): boolean => momentAt(moment.at).offset !== moment.offset;
+
+export const wallTimeOn = (date: LocalDate, time: ClockTime): number => Date.parse(`${date}T${time}:00Z`);
+
+/** 1 is Monday. */
+export const weekdaysSchema = z.array(z.int().min(1).max(7)).min(1).max(7);

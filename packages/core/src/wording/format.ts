@@ -24,7 +24,7 @@ const dateStyles = {
 export type DateStyle = keyof typeof dateStyles;
 
 /** Keeps a number and its unit on one line. */
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 /** Intl's formatters are slow to make and quick to use. */
 function once<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {

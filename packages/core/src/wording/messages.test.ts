@@ -35,5 +35,8 @@ test('plurals work without Intl.PluralRules, which phones lack', ({ onTestFinish
   vi.stubGlobal('Intl', Object.create(Intl, { PluralRules: { value: undefined } }));
   onTestFinished(() => void vi.unstubAllGlobals());
   const { t } = createWording({ language: 'de', weightUnit: 'kg' });
-  expect([1, 2].map((count) => t('symptoms.puffs', { count, amount: count }))).toEqual(['1 Hub', '2 Hübe']);
+  expect([1, 2].map((count) => t('medicines.amount.inhaler', { count, amount: count }))).toEqual([
+    '1 Hub',
+    '2 Hübe',
+  ]);
 });

@@ -1,9 +1,12 @@
 /** All text that users read, one file a subject. Each file holds both languages, with the same keys. */
 import * as account from './messages/account';
+import * as catalog from './messages/catalog';
 import * as common from './messages/common';
 import * as diary from './messages/diary';
 import * as emergency from './messages/emergency';
+import * as medicines from './messages/medicines';
 import * as readings from './messages/readings';
+import * as reminders from './messages/reminders';
 import * as report from './messages/report';
 import * as settings from './messages/settings';
 import * as symptoms from './messages/symptoms';
@@ -12,10 +15,13 @@ import * as welcome from './messages/welcome';
 
 const subjects = {
   account,
+  catalog,
   common,
   diary,
   emergency,
+  medicines,
   readings,
+  reminders,
   report,
   settings,
   symptoms,

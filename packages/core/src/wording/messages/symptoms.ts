@@ -31,14 +31,11 @@ export const en = {
   reliever: 'Reliever',
   relieverPuffs: 'Reliever puffs',
   furtherPuffs: 'Further reliever puffs',
-  puffs_one: '{{amount}} puff',
-  puffs_other: '{{amount}} puffs',
   puffsAlready: 'Already recorded that day: {{puffs}}',
-  puffsSaved: 'Reliever: {{puffs}} recorded',
 };
 
 export const de: typeof en = {
-  title: 'Beschwerden',
+  title: 'Symptome',
   log: 'Beschwerden',
   edit: 'Beschwerden bearbeiten',
   none: 'Keine Beschwerden',
@@ -75,8 +72,5 @@ export const de: typeof en = {
   reliever: 'Bedarfsspray',
   relieverPuffs: 'Hübe Bedarfsspray',
   furtherPuffs: 'Weitere Hübe Bedarfsspray',
-  puffs_one: '{{amount}} Hub',
-  puffs_other: '{{amount}} Hübe',
   puffsAlready: 'An diesem Tag schon eingetragen: {{puffs}}',
-  puffsSaved: 'Bedarfsspray: {{puffs}} eingetragen',
 };

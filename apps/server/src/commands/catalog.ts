@@ -1,0 +1,33 @@
+import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { Command } from 'commander';
+import { storeList } from '../catalog/catalog';
+import { MAX_LIST_MB, readOfficialList } from '../catalog/lists';
+import { openDatabase } from '../db/openDatabase';
+import { readSettings } from '../settings';
+
+async function importList(file: string): Promise<void> {
+  // `npm run` changes to the checkout's root, and keeps where it was called from here.
+  const path = resolve(process.env.npm_lifecycle_event === 'cli' ? (process.env.INIT_CWD ?? '') : '', file);
+  if ((await stat(path)).size > MAX_LIST_MB * 1e6)
+    throw new Error(`${file} is larger than ${MAX_LIST_MB} MB.`);
+  const list = readOfficialList(await readFile(path));
+  const db = await openDatabase(readSettings(process.env));
+  await storeList(db, list).finally(db.close);
+
+  const { badCode, nameless } = list.skipped;
+  if (badCode.length > 0)
+    console.error(`Left out ${badCode.length} rows without a valid PZN, such as "${badCode[0]}".`);
+  if (nameless > 0) console.error(`Left out ${nameless} rows with neither a name nor a substance.`);
+  console.log(`The catalog now has ${list.packs.length} packs for ${list.country}.`);
+}
+
+export const catalogCommand = new Command('catalog').description('manage the medicine catalog');
+
+catalogCommand
+  .command('import')
+  .description(
+    "load BfArM's reference database (zip) or Austria's ASP list (CSV), replacing that country's packs",
+  )
+  .argument('<file>')
+  .action(importList);
