@@ -164,13 +164,13 @@ test('a reset leads from the mail to the new password, and keeps what the signed
   await tap(other, 'Save');
   await expect(heading(other, 'Sign in')).toBeVisible();
 
-  await tap(page, 'Reliever, 2 puffs');
+  await tap(page, /^Reliever, 2\spuffs$/);
   await expect(text(page, 'You have been signed out')).toBeVisible();
   await submit(page, 'Sign in', email, NEW_PASSWORD);
   await openAccount(page);
   await expect(text(page, 'Everything is synced')).toBeVisible();
   await submit(other, 'Sign in', email, NEW_PASSWORD);
-  await expect(button(other, /^Reliever 2 puffs/)).toBeVisible();
+  await expect(button(other, /^Reliever 2\spuffs/)).toBeVisible();
 });
 
 test('change the password, end a sign-in, sign out, and delete the account', async ({

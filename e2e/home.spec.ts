@@ -9,15 +9,15 @@ test('the reliever and "No symptoms today" are one tap each, with Undo', async (
   await expect(button(page, /^No symptoms \d/)).toBeVisible();
   await tap(page, 'Undo');
   await expect(button(page, /^No symptoms \d/)).toBeHidden();
-  await button(page, 'Reliever, 2 puffs').dblclick();
-  await expect(button(page, /^Reliever 2 puffs/)).toHaveCount(1);
+  await button(page, /^Reliever, 2\spuffs$/).dblclick();
+  await expect(button(page, /^Reliever 2\spuffs/)).toHaveCount(1);
   await tap(page, 'Undo');
-  await expect(button(page, /^Reliever 2 puffs/)).toHaveCount(0);
+  await expect(button(page, /^Reliever 2\spuffs/)).toHaveCount(0);
 });
 
 test('the symptom form shows the puffs already tapped and adds only further ones', async ({ page }) => {
   await startDiary(page);
-  await tap(page, 'Reliever, 2 puffs');
+  await tap(page, /^Reliever, 2\spuffs$/);
   await tap(page, 'Log symptoms');
   await expect(text(page, 'Already recorded that day: 2 puffs')).toBeVisible();
   await tap(page, 'Save');
@@ -31,7 +31,7 @@ test('the symptom form shows the puffs already tapped and adds only further ones
   await expect(button(page, /^Symptoms/)).toContainText(
     'Cough: moderate · Night waking: once · Possible triggers: Pollen',
   );
-  await expect(button(page, /^Reliever \d puff/)).toHaveText([/1 puff/, /2 puffs/]);
+  await expect(button(page, /^Reliever \d\spuff/)).toHaveText([/1\spuff/, /2\spuffs/]);
 });
 
 test('a red reading’s card outlasts a green one and midnight, and goes after 24 hours', async ({ page }) => {

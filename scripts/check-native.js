@@ -9,6 +9,8 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   'ACCESS_NETWORK_STATE', // to sync on reconnecting
   'POST_NOTIFICATIONS',
+  'SCHEDULE_EXACT_ALARM', // reminders on the minute
+  'VIBRATE',
   'RECEIVE_BOOT_COMPLETED', // reminders outlive a restart
 ].map((name) => `android.permission.${name}`);
 /** @type {string[]} */

@@ -11,13 +11,13 @@ const config: ExpoConfig = {
   android: {
     package: 'org.asthmadiary.app',
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template and libraries ask for these; the app uses none. `npm run check:native` holds the list.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
-      'android.permission.VIBRATE',
     ],
   },
   web: { output: 'single' },
@@ -26,6 +26,7 @@ const config: ExpoConfig = {
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    'expo-notifications',
     './plugins/withoutIosBackup',
   ],
 };

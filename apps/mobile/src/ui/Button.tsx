@@ -64,11 +64,9 @@ export function IconButton({
   );
 }
 
-const NARROWEST_BUTTON = 150;
-
 /** Equal columns that become rows on a narrow screen or with large text. */
-export function SideBySide({ children }: { children: ReactNode }) {
-  const flexBasis = NARROWEST_BUTTON * useTheme().textScale;
+export function SideBySide({ narrowest = 150, children }: { narrowest?: number; children: ReactNode }) {
+  const flexBasis = narrowest * useTheme().textScale;
   return (
     <View style={styles.sideBySide}>
       {Children.map(
@@ -85,5 +83,5 @@ const styles = StyleSheet.create({
   filled: { paddingHorizontal: space.m },
   iconButton: { alignItems: 'center' },
   sideBySide: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  column: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -49,14 +49,14 @@ export function Screen({ title, subtitle, top, action, footer, list, children }:
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Inline gap="xs" style={[styles.column, top ? styles.topHeader : styles.header]}>
           {!top && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
-          <Inline spread wrap style={styles.titles}>
+          <Inline spread wrap={top} style={styles.titles}>
             <View style={styles.title}>
               <Text variant={top ? 'title' : 'section'} heading={1}>
                 {title}
               </Text>
               {subtitle && <Footnote>{subtitle}</Footnote>}
             </View>
-            {action}
+            {action && <View>{action}</View>}
           </Inline>
         </Inline>
         <View style={styles.fill}>

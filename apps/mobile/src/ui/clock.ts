@@ -1,5 +1,5 @@
 import { type LocalDate, MINUTE } from '@asthma-diary/core/time/dates';
-import { todayAt } from '@asthma-diary/core/time/moment';
+import { momentAt, todayAt } from '@asthma-diary/core/time/moment';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
@@ -21,3 +21,6 @@ AppState.addEventListener('change', tick);
 export const useNow = (): number => useClock((clock) => clock.now);
 
 export const useToday = (): LocalDate => useClock((clock) => todayAt(clock.now));
+
+/** Changes when the phone changes its time zone, or the clocks change. */
+export const useZoneOffset = (): number => useClock((clock) => momentAt(clock.now).offset);

@@ -10,18 +10,33 @@ interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
   onChange(checked: boolean): void;
 }
 
-/** Takes effect at once. The whole row is the target. */
-export function SwitchRow({ checked, onChange, ...content }: Props) {
+function Track({ checked }: { checked: boolean }) {
   const styles = useStyles();
   return (
-    <Touchable role="switch" aria-checked={checked} onPress={() => onChange(!checked)} style={rowStyles.row}>
-      <RowContent {...content} />
-      <View style={[styles.track, checked && styles.trackOn]}>
-        <View style={[styles.thumb, checked && styles.thumbOn]} />
-      </View>
-    </Touchable>
+    <View style={[styles.track, checked && styles.trackOn]}>
+      <View style={[styles.thumb, checked && styles.thumbOn]} />
+    </View>
   );
 }
+
+/** Takes effect at once. The whole row is the target. */
+export const SwitchRow = ({ checked, onChange, ...content }: Props) => (
+  <Touchable role="switch" aria-checked={checked} onPress={() => onChange(!checked)} style={rowStyles.row}>
+    <RowContent {...content} />
+    <Track checked={checked} />
+  </Touchable>
+);
+
+/** For a row that also leads somewhere. */
+export const Switch = ({
+  label,
+  checked,
+  onChange,
+}: Pick<Props, 'checked' | 'onChange'> & { label: string }) => (
+  <Touchable role="switch" aria-label={label} aria-checked={checked} onPress={() => onChange(!checked)}>
+    <Track checked={checked} />
+  </Touchable>
+);
 
 /** Part of a form that is saved later. */
 export function CheckRow({ checked, onChange, ...content }: Props) {

@@ -1,8 +1,10 @@
 /** Everything under `app/(diary)` can count on an open diary with a person in it. */
+
 import type { OpenedDiary } from '@asthma-diary/client/diary/openDiary';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { useMemo } from 'react';
+import { ReminderResponses } from '../reminders/ReminderService';
 import { OnboardingScreen } from '../welcome/OnboardingScreen';
 import { DiaryFailed } from './DiaryFailed';
 import { DIARY_QUERIES, useOpenDiary } from './diaries';
@@ -24,6 +26,7 @@ function PersonsDiary({ opened }: { opened: OpenedDiary }) {
   return (
     <DiaryContext value={diary}>
       <Stack screenOptions={{ headerShown: false }} />
+      <ReminderResponses />
     </DiaryContext>
   );
 }

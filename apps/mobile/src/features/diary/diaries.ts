@@ -1,4 +1,5 @@
 /** Opens the diary at start, and keeps the screens' queries and the server in step with it. */
+
 import { createAccounts } from '@asthma-diary/client/account/accounts';
 import { createRequest } from '@asthma-diary/client/api/request';
 import { createDiaries, type DiaryState, type Platform } from '@asthma-diary/client/diary/openDiary';
@@ -11,6 +12,7 @@ import { removeHandedOverFiles } from '@/platform/handOver';
 import { keepAppOffline } from '@/platform/offline';
 import { onConnectionChange, serverUrl } from '@/platform/server';
 import { claimStorage } from '@/platform/storage';
+import { followTimeZone } from '@/platform/timeZone';
 import { vault } from '@/platform/vault';
 import { setPreferences, usePreferences } from '../shell/preferences';
 import { queryClient } from '../shell/queryClient';
@@ -71,6 +73,7 @@ export async function startUp(): Promise<void> {
     return useStartUp.setState('noStorage');
   }
   const sync = () => void diaries.opened()?.sync?.syncNow();
+  followTimeZone();
   onConnectionChange(sync);
   AppState.addEventListener('change', sync);
   useStartUp.setState('started');

@@ -17,15 +17,18 @@ const editors: Record<EntryKind, string> = {
   lowReading: '/low-reading',
   symptoms: '/symptoms',
   dose: '/dose',
+  stockChange: '/medicine/stock',
 };
 
 interface Props {
   entry: Entry;
   context: EntryContext;
+  /** In place of the time, for a list without a heading for each day. */
+  when?: string;
 }
 
 /** One entry in any list. A tap opens its form, where it can be edited or deleted. */
-export const EntryRow = memo(function EntryRow({ entry, context }: Props) {
+export const EntryRow = memo(function EntryRow({ entry, context, when }: Props) {
   const wording = useWording();
   const { format } = wording;
   const { title, value, rating, source, details } = describeEntry(entry, context, wording);
@@ -41,7 +44,7 @@ export const EntryRow = memo(function EntryRow({ entry, context }: Props) {
           {value && <Text strong>{value}</Text>}
         </Inline>
         <Inline spread wrap style={styles.line}>
-          <Footnote>{format.time(entry)}</Footnote>
+          <Footnote>{when ?? format.time(entry)}</Footnote>
           {rating && <ZoneLabel rating={rating} />}
         </Inline>
         {facts.length > 0 && <Footnote>{facts.join(' · ')}</Footnote>}

@@ -17,6 +17,7 @@ import { EmergencyLink } from '../emergency/EmergencyLink';
 import { EntryRow } from '../history/EntryRow';
 import { NoSymptomsButton } from '../symptoms/NoSymptomsButton';
 import { SyncLine } from '../sync/SyncStatus';
+import { NextUp } from './NextUp';
 import { TodayCard } from './TodayCard';
 
 function Actions({ today }: { today: Today }) {
@@ -28,7 +29,9 @@ function Actions({ today }: { today: Today }) {
         <Button look="tinted" label={t('symptoms.log')} onPress={() => router.navigate('/symptoms')} />
       </SideBySide>
       <SideBySide>
-        <RelieverButton />
+        {today.relievers.map((reliever) => (
+          <RelieverButton key={reliever.medicineId ?? ''} reliever={reliever} />
+        ))}
         {!today.entries.some(({ kind }) => kind === 'symptoms') && <NoSymptomsButton />}
       </SideBySide>
     </>
@@ -62,6 +65,7 @@ export function HomeScreen() {
             <SyncLine />
             <TodayCard today={today} />
             <Actions today={today} />
+            <NextUp />
             <TodaysEntries today={today} />
             <AccountOffer occasional />
             <StorageNotice dismissible />

@@ -1,6 +1,7 @@
 import { limitsAt, personalBestAt } from '@asthma-diary/core/readings/zones';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
@@ -60,6 +61,7 @@ export function SettingsScreen() {
       <PersonRows />
       <Section title={t('settings.sections.diary')}>
         <RowGroup>
+          <Row icon={Bell} title={t('reminders.title')} onPress={open('/reminders')} />
           <Row icon={FileText} title={t('report.exportPdf')} onPress={open('/export')} />
           <Row icon={History} title={t('diary.history')} onPress={open('/history')} />
         </RowGroup>

@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { ConfirmHost } from '@/ui/confirm';
 import { startUp } from '../diary/diaries';
+import { ReminderService } from '../reminders/ReminderService';
+import { ShownReminders } from '../reminders/ShownReminders';
 import { Appearance } from './Appearance';
 import { queryClient } from './queryClient';
 
@@ -11,6 +13,8 @@ export function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <Appearance>
+        <ReminderService />
+        <ShownReminders />
         <Stack screenOptions={{ headerShown: false }} />
         <ConfirmHost />
       </Appearance>

@@ -29,28 +29,26 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <ThemeContext value={fixedText}>
       <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
-          {tabs
-            .filter(({ route }) => state.routeNames.includes(route))
-            .map(({ route, name, icon }) => {
-              const selected = state.routes[state.index]?.name === route;
-              const color = selected ? 'accent' : 'muted';
-              return (
-                <Touchable
-                  key={route}
-                  role="tab"
-                  aria-selected={selected}
-                  onPress={() => navigation.navigate(route)}
-                  style={styles.tab}
-                >
-                  <View style={[styles.indicator, selected && styles.selected]}>
-                    <Icon shape={icon} color={color} />
-                  </View>
-                  <Text variant="caption" color={color} strong={selected} numberOfLines={1}>
-                    {t(`common.tabs.${name}`)}
-                  </Text>
-                </Touchable>
-              );
-            })}
+          {tabs.map(({ route, name, icon }) => {
+            const selected = state.routes[state.index]?.name === route;
+            const color = selected ? 'accent' : 'muted';
+            return (
+              <Touchable
+                key={route}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => navigation.navigate(route)}
+                style={styles.tab}
+              >
+                <View style={[styles.indicator, selected && styles.selected]}>
+                  <Icon shape={icon} color={color} />
+                </View>
+                <Text variant="caption" color={color} strong={selected} numberOfLines={1}>
+                  {t(`common.tabs.${name}`)}
+                </Text>
+              </Touchable>
+            );
+          })}
         </View>
       </View>
     </ThemeContext>

@@ -14,6 +14,8 @@ interface Preferences {
   weightUnit?: WeightUnit;
   disclaimerAcceptedAt?: number;
   storageWarningSeen?: boolean;
+  /** Off unless chosen: notifications show on the lock screen. */
+  nameMedicines?: boolean;
   accountDeclinedAt?: number;
 }
 

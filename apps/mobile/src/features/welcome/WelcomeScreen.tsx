@@ -87,12 +87,14 @@ function Welcome() {
         busy={enter.busy}
         onPress={afterDisclaimer(() => enter.run(diaries.openLocal))}
       />
-      <Button
-        look="plain"
-        label={t('welcome.sample')}
-        busy={enter.busy}
-        onPress={() => enter.run(() => diaries.openSample({ days, language }))}
-      />
+      {!signedOut && (
+        <Button
+          look="plain"
+          label={t('welcome.sample')}
+          busy={enter.busy}
+          onPress={() => enter.run(() => diaries.openSample({ days, language }))}
+        />
+      )}
     </Screen>
   );
 }

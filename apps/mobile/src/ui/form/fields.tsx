@@ -2,7 +2,7 @@
 import type { DisplayUnit, ValueRange } from '@asthma-diary/core/readings/measures';
 import { describeValueProblem, readTypedValue } from '@asthma-diary/core/readings/typedValue';
 import { MAX_NOTE_LENGTH } from '@asthma-diary/core/records/fields';
-import { localDateSchema } from '@asthma-diary/core/time/moment';
+import { clockTimeSchema, localDateSchema } from '@asthma-diary/core/time/moment';
 import X from 'lucide-react-native/icons/x';
 import { useContext } from 'react';
 import { useController } from 'react-hook-form';
@@ -103,14 +103,33 @@ export function FormDate({ name, check, optional, ...props }: Bound & FieldProps
   );
 }
 
+export function FormTime({ name, check, ...props }: Bound & FieldProps) {
+  const { t } = useWording();
+  const validate = (typed: string) =>
+    clockTimeSchema.safeParse(typed).success ? check?.(typed) : t('common.problem.time');
+  const { field, fieldState } = useController({ name, rules: { validate } });
+  return (
+    <Field {...props} error={fieldState.error?.message}>
+      <DateTimeInput
+        mode="time"
+        label={props.label}
+        value={field.value}
+        onChange={field.onChange}
+        invalid={fieldState.invalid}
+      />
+    </Field>
+  );
+}
+
 interface FormChoiceProps<Value> extends FieldProps {
   name: string;
   options: Option<Value>[];
   /** Unanswered is `null`, since the form cannot hold `undefined`. */
   optional?: boolean;
+  onChosen?(value: Value): void;
 }
 
-export function FormChoice<Value>({ name, options, optional, ...props }: FormChoiceProps<Value>) {
+export function FormChoice<Value>({ name, options, optional, onChosen, ...props }: FormChoiceProps<Value>) {
   const { field } = useController({ name });
   return (
     <Field {...props}>
@@ -118,7 +137,10 @@ export function FormChoice<Value>({ name, options, optional, ...props }: FormCho
         label={props.label}
         options={options}
         value={field.value}
-        onChange={field.onChange}
+        onChange={(value) => {
+          onChosen?.(value);
+          field.onChange(value);
+        }}
         onClear={optional ? () => field.onChange(null) : undefined}
       />
     </Field>

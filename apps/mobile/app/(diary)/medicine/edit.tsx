@@ -1,0 +1,1 @@
+export { MedicineEditor as default } from '@/features/medicines/form/MedicineForm';

@@ -1,0 +1,1 @@
+export { StockEditor as default } from '@/features/stock/StockForm';

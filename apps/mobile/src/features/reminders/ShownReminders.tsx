@@ -1,0 +1,2 @@
+/** A phone shows its own notifications. */
+export const ShownReminders = () => null;
