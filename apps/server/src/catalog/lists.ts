@@ -141,6 +141,7 @@ function readGerman(zip: Uint8Array): OfficialList {
 export function readOfficialList(bytes: Uint8Array): OfficialList {
   const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
   const list = isZip ? readGerman(bytes) : readAustrian(bytes);
-  if (list.packs.length === 0) throw new ListError('The list holds no pack with a valid PZN.');
+  if (list.packs.length === 0)
+    throw new ListError('The list holds no pack with both a valid PZN and a name.');
   return list;
 }

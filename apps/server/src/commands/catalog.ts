@@ -9,8 +9,9 @@ import { readSettings } from '../settings';
 async function importList(file: string): Promise<void> {
   // `npm run` changes to the checkout's root, and keeps where it was called from here.
   const path = resolve(process.env.npm_lifecycle_event === 'cli' ? (process.env.INIT_CWD ?? '') : '', file);
-  if ((await stat(path)).size > MAX_LIST_MB * 1e6)
-    throw new Error(`${file} is larger than ${MAX_LIST_MB} MB.`);
+  const found = await stat(path).catch(() => undefined);
+  if (!found?.isFile()) throw new Error(`There is no file at ${path}.`);
+  if (found.size > MAX_LIST_MB * 1e6) throw new Error(`${file} is larger than ${MAX_LIST_MB} MB.`);
   const list = readOfficialList(await readFile(path));
   const db = await openDatabase(readSettings(process.env));
   await storeList(db, list).finally(db.close);

@@ -5,6 +5,7 @@ import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { addDays } from '@asthma-diary/core/time/dates';
 import { dateOf, todayAt } from '@asthma-diary/core/time/moment';
 import { loadRelievers, type Reliever } from '../doses/relief';
+import { type Reader, readerOn } from '../store/reader';
 import type { Store } from '../store/store';
 import { loadEntries, loadEntryContext } from './entries';
 
@@ -22,23 +23,26 @@ export interface Today {
 /** Dismissing is done on each device by itself, so that one carer cannot hide the card from another. */
 const dismissalsOf = (personId: string) => `dismissed-dangers/${personId}`;
 
-export async function loadToday(store: Store, personId: string): Promise<Today> {
-  const now = store.now();
+async function readToday(reader: Reader, personId: string, now: number): Promise<Today> {
   const today = todayAt(now);
   // 24 hours ago can be two dates back for an entry made in another time zone.
-  const recent = await loadEntries(store, personId, { from: addDays(today, -2) });
-  const context = await loadEntryContext(store, personId);
-  const dismissed = (await store.note<string[]>(dismissalsOf(personId))) ?? [];
-  const [lastPeakFlow] = await store.list('reading', { personId, where: { type: 'pef' }, newest: 1 });
+  const recent = await loadEntries(reader, personId, { from: addDays(today, -2) });
+  const context = await loadEntryContext(reader, personId);
+  const dismissed = (await reader.note<string[]>(dismissalsOf(personId))) ?? [];
+  const [lastPeakFlow] = await reader.list('reading', { personId, where: { type: 'pef' }, newest: 1 });
   return {
     entries: recent.filter((entry) => dateOf(entry) >= today),
     context,
     dangers: dangersAt(now, recent, context.zones).filter(({ key }) => !dismissed.includes(key)),
     lastPeakFlow,
-    relievers: await loadRelievers(store, personId),
-    hasReadings: Boolean(lastPeakFlow) || (await store.list('reading', { personId, newest: 1 })).length > 0,
+    relievers: await loadRelievers(reader, personId),
+    hasReadings: Boolean(lastPeakFlow) || (await reader.list('reading', { personId, newest: 1 })).length > 0,
   };
 }
+
+/** In one turn of the queue, so that what was just saved shows before the rest of Home is read. */
+export const loadToday = (store: Store, personId: string): Promise<Today> =>
+  store.snapshot((sql) => readToday(readerOn(sql), personId, store.now()));
 
 /** Far more than a day brings. Older dismissals have expired with their entries. */
 const DISMISSALS_KEPT = 200;

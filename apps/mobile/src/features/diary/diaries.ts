@@ -38,7 +38,7 @@ export const diaries = createDiaries(platform);
 export const accounts = createAccounts(diaries, platform);
 
 /** A first read that is under way is cancelled too: invalidating alone would let its older answer stand. */
-export function refreshScreens(): void {
+function refreshScreens(): void {
   void queryClient.cancelQueries({ queryKey: [DIARY_QUERIES] });
   void queryClient.invalidateQueries({ queryKey: [DIARY_QUERIES] });
 }

@@ -1,17 +1,12 @@
 export const en = {
-  title: 'Find medicine',
   query: 'Name, substance or PZN',
   hint: 'Type the name on the box, such as Foster, or a substance, such as salbutamol.',
-  found_one: '{{count}} medicine found',
-  found_other: '{{count}} medicines found',
   nothing: 'No medicine found',
   nothingHint: 'Check the spelling, or enter it yourself.',
   manually: 'Enter manually',
   official: 'From the official lists',
-  asking: 'Searching the official lists',
   unreachable: 'The official lists cannot be reached right now.',
   packSizes: 'Usual packs hold {{sizes}}.',
-  otherPackSize: 'Other',
   credit: 'Sources: BfArM, GKV-Spitzenverband, edited; BASG/AGES, ASP list. Always compare with your pack.',
   substance: {
     adrenaline: 'Adrenaline (epinephrine)',
@@ -59,19 +54,14 @@ export const en = {
 };
 
 export const de: typeof en = {
-  title: 'Medikament suchen',
   query: 'Name, Wirkstoff oder PZN',
   hint: 'Geben Sie den Namen auf der Packung ein, etwa Foster, oder einen Wirkstoff, etwa Salbutamol.',
-  found_one: '{{count}} Medikament gefunden',
-  found_other: '{{count}} Medikamente gefunden',
   nothing: 'Kein Medikament gefunden',
   nothingHint: 'Prüfen Sie die Schreibweise oder geben Sie es selbst ein.',
   manually: 'Selbst eingeben',
   official: 'Aus den amtlichen Listen',
-  asking: 'Die amtlichen Listen werden durchsucht',
   unreachable: 'Die amtlichen Listen sind gerade nicht erreichbar.',
   packSizes: 'Übliche Packungen enthalten {{sizes}}.',
-  otherPackSize: 'Andere Größe',
   credit:
     'Quelle: BfArM, GKV-Spitzenverband; bearbeitet. BASG/AGES, ASP-Liste. Vergleichen Sie immer mit Ihrer Packung.',
   substance: {
