@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/*/src/**/*.test.ts', 'apps/server/src/**/*.test.ts', 'e2e/**/*.test.ts'],
+    include: ['packages/*/src/**/*.test.ts', 'apps/server/src/**/*.test.ts', '{e2e,evaluate}/**/*.test.ts'],
     globalSetup: ['apps/server/src/testing/globalSetup.ts'],
     silent: 'passed-only',
     testTimeout: 60_000,

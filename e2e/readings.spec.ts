@@ -26,6 +26,7 @@ test('check 1: a first peak flow of 420 with a best of 500 shows green at 84 %, 
   await tap(page, 'Save');
   await expect(todayCard(page)).toContainText('420 L/min');
   await expect(todayCard(page)).toContainText('Green zone · 84 %');
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(todayCard(page)).toContainText('420 L/min');
 });

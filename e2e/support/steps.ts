@@ -61,6 +61,8 @@ export async function addReading(
   }
   await tap(page, 'Save');
   await expect(heading(page, 'Today')).toBeVisible();
+  // The browser's history follows a moment later, and a reload would go by that.
+  await expect(page).toHaveURL('/');
 }
 
 /** Resolves once the whole app is cached. */

@@ -1,9 +1,11 @@
 import { drawChart, grainOf, type Panel } from '@asthma-diary/core/chart/chart';
+import { attackPanels, medicineChangePanels } from '@asthma-diary/core/chart/eventPanels';
 import { readingPanel } from '@asthma-diary/core/chart/readingPanel';
 import { reliefPanel, symptomPanels } from '@asthma-diary/core/chart/symptomPanels';
 import { isReliefTaken } from '@asthma-diary/core/doses/dose';
 import { summariseReadings } from '@asthma-diary/core/figures/summaries';
 import type { ReportContent } from '@asthma-diary/core/report/content';
+import { dateOf } from '@asthma-diary/core/time/moment';
 import type { Wording } from '@asthma-diary/core/wording/wording';
 import { drawScene } from './drawScene';
 import { type Sheet, textStyles } from './sheet';
@@ -33,12 +35,18 @@ export function writeCourse(sheet: Sheet, content: ReportContent, wording: Wordi
     symptoms: entries.some(({ kind }) => kind === 'symptoms'),
     doses: entries.some((entry) => entry.kind === 'dose' && isReliefTaken(entry)),
   };
+  // The chart takes the room on the first page that nothing else needs.
+  const room = !has.flow ? 1.8 : content.medicines.length + content.attacks.length > 2 ? 1 : 1.3;
   const panels = [
     ...(has.flow
-      ? [readingPanel({ type: 'pef', readings, zones: context.zones, markEvenings: true }, 19)]
+      ? [readingPanel({ type: 'pef', readings, zones: context.zones, markEvenings: true }, 15 * room)]
       : []),
-    ...(has.symptoms ? symptomPanels(entries, 3.2) : []),
-    ...(has.doses ? [reliefPanel(entries, 3.8)] : []),
+    ...(has.symptoms ? symptomPanels(entries, 2.9 * room) : []),
+    ...(has.doses ? [reliefPanel(entries, 3.4 * room)] : []),
+    ...attackPanels(content.attacks),
+    ...medicineChangePanels(
+      content.medicines.flatMap(({ versions }) => versions.map(dateOf)).filter((date) => date > range.from),
+    ),
   ];
   if (panels.length === 0) return;
   writeChart(
@@ -54,7 +62,7 @@ export function writeCourse(sheet: Sheet, content: ReportContent, wording: Wordi
     has.symptoms && t('trends.legend.symptoms'),
   ];
   sheet.paragraph(legend.filter(Boolean).join(' '), textStyles.small);
-  sheet.y += 6;
+  sheet.y += 3;
 }
 
 export function writeOtherCharts(sheet: Sheet, content: ReportContent, wording: Wording): void {

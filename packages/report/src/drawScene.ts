@@ -2,7 +2,7 @@ import type { Ink, Scene } from '@asthma-diary/core/chart/scene';
 import { inks, type Sheet } from './sheet';
 
 /** Pale bands and dark marks, so that a black-and-white copy still reads. */
-const colours: Record<Ink, string> = {
+export const colours: Record<Ink, string> = {
   ...inks,
   surface: '#FFFFFF',
   accent: '#0B5FA5',

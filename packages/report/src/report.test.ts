@@ -2,6 +2,7 @@ import { reportTopics } from '@asthma-diary/core/report/content';
 import { HOUR } from '@asthma-diary/core/time/dates';
 import { createWording } from '@asthma-diary/core/wording/wording';
 import { expect, test } from 'vitest';
+import { makePlanPage } from './planPage';
 import { makeReport } from './report';
 import { loadFont, readPdf } from './testing/pdf';
 
@@ -27,6 +28,7 @@ async function report(entries, { region = 'GB', fontsUsed = [], ...content } = {
       entries,
       entriesBefore: [],
       medicines: [],
+      attacks: [],
       madeOn: '2027-01-06',
       ...content,
     },
@@ -75,6 +77,20 @@ test('a note longer than a page, or a word wider than its column, is printed who
   const { text } = await report([reading(0, { note: `${lines.join('\n')}\n${'W'.repeat(300)}` })]);
   expect(text.match(/line\d+x/g)).toEqual(lines);
   expect(text.match(/W{2,}/g)?.join('')).toHaveLength(300);
+});
+
+test('the action plan is one page, however much it says', async () => {
+  const options = { wording: createWording({ language: 'en', region: 'US', weightUnit: 'kg' }), loadFont };
+  const contacts = [1, 2, 3].map((number) => ({ name: `Dr ${number} `.repeat(20), phone: '116 117' }));
+  for (const steps of ['Two puffs 😷', 'step\n'.repeat(239), 'W'.repeat(1200)]) {
+    const plan = { at: 0, offset: 0, green: steps, yellow: steps, red: `${steps}END`, contacts };
+    const { pages } = await readPdf(
+      await makePlanPage({ person: { name: 'Kim' }, plan, emergencyNumber: '911' }, options),
+    );
+    expect(pages).toEqual([
+      expect.stringMatching(/Red zone: emergency.*END Ambulance: 911.*Dr 3 ?: 116 117/),
+    ]);
+  }
 });
 
 test('thin data gives counts and no statistics, and a topic left out is not mentioned', async () => {

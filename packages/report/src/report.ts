@@ -1,42 +1,39 @@
-/// <reference path="./pdfkit-output.d.ts" />
 /** The doctor's PDF. The same code makes it on phones, in browsers and in Node. */
 
+import { triggerStatements } from '@asthma-diary/core/figures/statements';
 import { diaryDays } from '@asthma-diary/core/history/days';
 import { describeMedicine } from '@asthma-diary/core/medicines/describe';
 import type { ReportContent } from '@asthma-diary/core/report/content';
 import type { Wording } from '@asthma-diary/core/wording/wording';
-import { toBytes } from 'pdfkit/output';
 import { writeCourse, writeOtherCharts } from './charts';
+import { openDocument, type ReportOptions } from './document';
 import { writeEntryTable } from './entryTable';
-import { type LoadFont, loadFonts } from './fonts';
 import { writeMedicineTable } from './medicineTable';
-import { createSheet, type Sheet, textStyles } from './sheet';
-import { controlTiles, latestTiles, peakFlowTiles, personTiles } from './summary';
+import { type Sheet, textStyles } from './sheet';
+import { attackFacts, controlTiles, latestTiles, peakFlowTiles, personFacts } from './summary';
 import { writeTiles } from './tiles';
-
-export interface ReportOptions {
-  wording: Wording;
-  loadFont: LoadFont;
-  /** Awaited after each page, with the share that is done, so that the app can draw meanwhile. */
-  onProgress?(share: number): Promise<void>;
-}
-
-const LETTER_REGIONS = ['US', 'CA', 'MX'];
 
 function writeFirstPage(sheet: Sheet, content: ReportContent, wording: Wording): void {
   const { t } = wording;
   const days = diaryDays(content.entries);
   sheet.paragraph([t('report.title'), content.person.name].filter(Boolean).join(' – '), textStyles.title);
-  sheet.paragraph(wording.format.range(content.range), textStyles.body);
+  for (const line of personFacts(content, days, wording)) sheet.paragraph(line, textStyles.body);
   const warning = { ...textStyles.body, strong: true };
   if (content.isSample) sheet.paragraph(t('report.sample'), warning);
   else if (content.entries.some((entry) => entry.kind === 'reading' && entry.source === 'simulated'))
     sheet.paragraph(t('report.simulated'), warning);
-  sheet.y += 6;
-  writeTiles(sheet, personTiles(content, days, wording), textStyles.body);
+  if (content.topics.includes('attacks'))
+    sheet.paragraph(attackFacts(content, wording), {
+      ...textStyles.body,
+      strong: content.attacks.length > 0,
+    });
+  sheet.y += 5;
   const control = controlTiles(content, days, wording);
   writeTiles(sheet, control);
-  if (control.length > 0) sheet.paragraph(t('report.controlNote'), textStyles.small);
+  const triggers = triggerStatements(content.entries, wording).map(
+    ({ label, value }) => `${label}: ${value}.`,
+  );
+  if (control.length > 0) sheet.paragraph([t('report.controlNote'), ...triggers].join(' '), textStyles.small);
   writeCourse(sheet, content, wording);
   writeTiles(sheet, [...peakFlowTiles(content, days, wording), ...latestTiles(content, wording)]);
 }
@@ -64,29 +61,28 @@ function writeMargins(
 
 export async function makeReport(
   content: ReportContent,
-  { wording, loadFont, onProgress }: ReportOptions,
+  options: ReportOptions,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const { t, language, region = '' } = wording;
+  const { wording, onProgress } = options;
+  const { t } = wording;
   const usersText = [
     content.person.name,
+    content.person.questions,
     ...content.entries.map(({ note }) => note),
     ...content.context.medicines.map(describeMedicine),
   ].join('');
-  const fonts = await loadFonts(loadFont, usersText);
-  const sheet = createSheet(fonts, {
-    size: LETTER_REGIONS.includes(region) ? 'LETTER' : 'A4',
-    lang: language,
-    info: { Title: t('report.title') },
-  });
-  const bytes = toBytes(sheet.doc);
+  const { sheet, fonts, finish } = await openDocument(t('report.title'), usersText, options);
 
   writeFirstPage(sheet, content, wording);
   await writeMedicineTable(sheet, content, wording);
+  if (content.person.questions) {
+    sheet.heading(t('report.questions'), 14);
+    sheet.paragraph(content.person.questions, textStyles.body);
+  }
   await onProgress?.(0.1);
   writeOtherCharts(sheet, content, wording);
   await writeEntryTable(sheet, content, wording, async (share) => onProgress?.(0.1 + share * 0.8));
   if (fonts.incomplete) sheet.paragraph(t('report.unprintable'), textStyles.small);
   writeMargins(sheet, content, wording);
-  sheet.doc.end();
-  return bytes;
+  return finish();
 }

@@ -12,9 +12,9 @@ export interface TextStyle {
 }
 
 export const textStyles = {
-  title: { size: 18, strong: true },
+  title: { size: 17, strong: true },
   heading: { size: 11.5, strong: true },
-  figure: { size: 13, strong: true },
+  figure: { size: 12, strong: true },
   body: { size: 10 },
   table: { size: 8.5 },
   small: { size: 8, color: inks.muted },
@@ -22,7 +22,7 @@ export const textStyles = {
 
 export const lineHeightOf = ({ size }: TextStyle): number => size * 1.35;
 
-const MARGIN = { side: 44, top: 58, bottom: 52 };
+const MARGIN = { side: 44, top: 50, bottom: 46 };
 
 export function createSheet(fonts: Fonts, options: PDFKit.PDFDocumentOptions) {
   // No default font: Helvetica's metrics are not in the build for phones and browsers.
@@ -114,7 +114,7 @@ export function createSheet(fonts: Fonts, options: PDFKit.PDFDocumentOptions) {
 
     /** Stays on one page with the `following` points of what it heads. */
     heading(text: string, following: number): void {
-      if (!sheet.makeRoom(32 + following) && sheet.y > sheet.top) sheet.y += 12;
+      if (!sheet.makeRoom(26 + following) && sheet.y > sheet.top) sheet.y += 7;
       sheet.paragraph(text, textStyles.heading);
       sheet.y += 3;
     },

@@ -1,12 +1,7 @@
 /** The figures of the first page. Each comes from core, as those on screen do. */
-import {
-  controlItems,
-  countDays,
-  countZones,
-  dailyVariability,
-  lowestMorning,
-  medianOf,
-} from '@asthma-diary/core/figures/figures';
+import { attackTypes } from '@asthma-diary/core/attacks/attack';
+import { controlItems, countZones, lowestMorning, medianOf } from '@asthma-diary/core/figures/figures';
+import { controlStatement, rhythmStatements, type Statement } from '@asthma-diary/core/figures/statements';
 import { type DiaryDay, diaryDays } from '@asthma-diary/core/history/days';
 import type { Entry } from '@asthma-diary/core/history/entry';
 import type { ReadingType } from '@asthma-diary/core/readings/measures';
@@ -15,62 +10,74 @@ import type { ReportContent } from '@asthma-diary/core/report/content';
 import { dayCount } from '@asthma-diary/core/time/dates';
 import { dateOf } from '@asthma-diary/core/time/moment';
 import type { Wording } from '@asthma-diary/core/wording/wording';
-import type { Tile } from './tiles';
 
 export const readingsOf = (entries: Entry[], type: ReadingType) =>
   entries.filter((entry) => entry.kind === 'reading').filter((reading) => reading.type === type);
 
-export function personTiles(content: ReportContent, days: DiaryDay[], { t, format }: Wording): Tile[] {
+export function personFacts(content: ReportContent, days: DiaryDay[], { t, format }: Wording): string[] {
   const { person, range, topics, context, entries } = content;
-  const best = personalBestAt(context.zones.bests, entries.at(-1)?.at ?? 0);
-  const tiles = [
-    person.birthDate && { label: t('settings.profile.birthDate'), value: format.date(person.birthDate) },
-    person.heightCm && {
-      label: t('settings.profile.height'),
-      value: format.withUnit(format.number(person.heightCm), 'cm'),
-    },
-    {
-      label: t('report.daysWithEntries'),
-      value: t('report.countOf', { count: days.length, total: dayCount(range) }),
-    },
-    topics.includes('pef') && {
-      label: t('readings.personalBest'),
-      value: best ? format.measurement('pef', best.value) : t('common.notSet'),
-      note: best && t('settings.since', { date: format.date(dateOf(best)) }),
-    },
+  const best = topics.includes('pef')
+    ? personalBestAt(context.zones.bests, entries.at(-1)?.at ?? 0)
+    : undefined;
+  const lines = [
+    [
+      person.birthDate && `${t('settings.profile.birthDate')} ${format.date(person.birthDate)}`,
+      person.heightCm &&
+        `${t('settings.profile.height')} ${format.withUnit(format.number(person.heightCm), 'cm')}`,
+      best &&
+        t('report.bestSince', {
+          value: format.measurement('pef', best.value),
+          date: format.date(dateOf(best)),
+        }),
+    ],
+    [
+      format.range(range),
+      `${t('report.daysWithEntries')} ${t('report.countOf', { count: days.length, total: dayCount(range) })}`,
+    ],
   ];
-  return tiles.filter((tile) => typeof tile === 'object');
+  return lines.map((facts) => facts.filter(Boolean).join(' · ')).filter(Boolean);
+}
+
+export function attackFacts({ attacks }: ReportContent, { t, format }: Wording): string {
+  const byType = attackTypes.flatMap((type) => {
+    const dates = attacks
+      .filter((attack) => attack.type === type)
+      .map(
+        (attack) =>
+          format.date(dateOf(attack), 'short') +
+          (attack.days ? `, ${t('attacks.days', { count: attack.days })}` : ''),
+      );
+    return dates.length > 0 ? `${dates.length} × ${t(`attacks.type.${type}`)} (${dates.join('; ')})` : [];
+  });
+  return `${t('attacks.title')}: ${byType.join(' · ') || t('attacks.none')}`;
 }
 
 export function controlTiles(
   { topics, entriesBefore }: ReportContent,
   days: DiaryDay[],
-  { t }: Wording,
-): Tile[] {
+  wording: Wording,
+): Statement[] {
   const daysBefore = diaryDays(entriesBefore);
   return controlItems
     .filter((item) => topics.includes(item === 'reliever' ? 'medicines' : 'symptoms'))
-    .map((item) => {
-      const [value = '', before = ''] = [days, daysBefore].map((period) => {
-        const { days: count, answered: total } = countDays(period, item);
-        return total > 0 ? t('report.countOf', { count, total }) : t('report.notRecorded');
-      });
-      return { label: t(`report.control.${item}`), value, note: t('report.before', { count: before }) };
-    });
+    .map((item) => ({
+      ...controlStatement(days, item, wording),
+      note: wording.t('report.before', { count: controlStatement(daysBefore, item, wording).value }),
+    }));
 }
 
 export function peakFlowTiles(
   { entries, context }: ReportContent,
   days: DiaryDay[],
-  { t, format }: Wording,
-): Tile[] {
+  wording: Wording,
+): Statement[] {
+  const { t, format } = wording;
   const readings = readingsOf(entries, 'pef');
   if (readings.length === 0) return [];
   const lowest = lowestMorning(days);
   const rating = lowest && rateReading(lowest, context.zones);
   const median = medianOf(readings);
   const perZone = countZones(readings, context.zones);
-  const variability = dailyVariability(days);
   return [
     {
       label: t('report.lowestMorning'),
@@ -93,18 +100,11 @@ export function peakFlowTiles(
           },
         ]
       : []),
-    {
-      label: t('report.variability'),
-      value:
-        variability.percent === undefined
-          ? t('report.tooFew')
-          : format.percent(Math.round(variability.percent)),
-      note: t('report.variabilityDays', { count: variability.days }),
-    },
+    ...rhythmStatements(days, wording),
   ];
 }
 
-export const latestTiles = ({ entries }: ReportContent, { t, format }: Wording): Tile[] =>
+export const latestTiles = ({ entries }: ReportContent, { t, format }: Wording): Statement[] =>
   (['fev1', 'spo2', 'weight'] as const).flatMap((type) =>
     readingsOf(entries, type)
       .slice(-1)

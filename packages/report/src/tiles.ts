@@ -1,23 +1,18 @@
-import { inks, lineHeightOf, type Sheet, type TextStyle, textStyles } from './sheet';
-
-export interface Tile {
-  label: string;
-  value: string;
-  note?: string;
-}
+import type { Statement } from '@asthma-diary/core/figures/statements';
+import { inks, lineHeightOf, type Sheet, textStyles } from './sheet';
 
 const PER_ROW = 4;
-const PADDING = 5;
+const PADDING = 3.5;
 
 /** Figures in rows of four, each with its label above and its basis below. */
-export function writeTiles(sheet: Sheet, tiles: Tile[], valueStyle: TextStyle = textStyles.figure): void {
+export function writeTiles(sheet: Sheet, tiles: Statement[]): void {
   const width = sheet.width / PER_ROW;
   for (let start = 0; start < tiles.length; start += PER_ROW) {
     const row = tiles.slice(start, start + PER_ROW).map(({ label, value, note }) =>
       (
         [
           [label, textStyles.small],
-          [value, valueStyle],
+          [value, textStyles.figure],
           [note, textStyles.small],
         ] as const
       ).map(([text, style]) => ({

@@ -3,9 +3,12 @@ export const askToKeepStorage = (): Promise<boolean> => navigator.storage.persis
 
 const LOCK = 'asthma-diary-storage';
 
+/** Kept, since a reload of code during development would otherwise wait for its own tab. */
+let claim: Promise<void> | undefined;
+
 /** Only one tab can open the database. Resolves once this one may, and holds on until it closes. */
-export const claimStorage = (onWaiting: () => void): Promise<void> =>
-  new Promise((claimed, failed) => {
+export function claimStorage(onWaiting: () => void): Promise<void> {
+  claim ??= new Promise((claimed, failed) => {
     const hold = () => {
       claimed();
       return new Promise<never>(() => {});
@@ -18,3 +21,5 @@ export const claimStorage = (onWaiting: () => void): Promise<void> =>
       })
       .catch(failed);
   });
+  return claim;
+}

@@ -10,6 +10,7 @@ CREATE TABLE person_records (
   "name" text,
   "birth_date" text,
   "height_cm" bigint,
+  "questions" text,
   extra text,
   PRIMARY KEY (user_id, id)
 );
@@ -110,6 +111,44 @@ CREATE TABLE symptoms_records (
 );
 CREATE INDEX ON symptoms_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('symptoms_records');
+
+CREATE TABLE attack_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "note" text,
+  "type" text,
+  "days" bigint,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON attack_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('attack_records');
+
+CREATE TABLE action_plan_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "green" text,
+  "yellow" text,
+  "red" text,
+  "contacts" jsonb,
+  "replaces" jsonb,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON action_plan_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('action_plan_records');
 
 CREATE TABLE medicine_records (
   user_id uuid NOT NULL,
@@ -241,10 +280,10 @@ BEGIN
         FROM jsonb_array_elements_text(upserts -> 'person') WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
-      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r).extra FROM pushed WHERE held IS NULL
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."questions", (r).extra FROM pushed WHERE held IS NULL
     ), changed AS (
-      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r).extra FROM pushed WHERE (r).version > held
-      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "birth_date", "height_cm", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."birth_date", excluded."height_cm", excluded.extra)
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."questions", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "birth_date", "height_cm", "questions", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."birth_date", excluded."height_cm", excluded."questions", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'personalBest' THEN
@@ -315,6 +354,34 @@ BEGIN
     ), changed AS (
       INSERT INTO symptoms_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."cough", (r)."wheeze", (r)."breathless", (r)."night_waking", (r)."activity_limited", (r)."too_breathless", (r)."triggers", (r).extra FROM pushed WHERE (r).version > held
       ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "cough", "wheeze", "breathless", "night_waking", "activity_limited", "too_breathless", "triggers", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."cough", excluded."wheeze", excluded."breathless", excluded."night_waking", excluded."activity_limited", excluded."too_breathless", excluded."triggers", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
+  IF upserts ? 'attack' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM attack_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::attack_records, n
+        FROM jsonb_array_elements_text(upserts -> 'attack') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO attack_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."days", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO attack_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."days", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "type", "days", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."days", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
+  IF upserts ? 'actionPlan' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM action_plan_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::action_plan_records, n
+        FROM jsonb_array_elements_text(upserts -> 'actionPlan') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO action_plan_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r)."red", (r)."contacts", (r)."replaces", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO action_plan_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r)."red", (r)."contacts", (r)."replaces", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "green", "yellow", "red", "contacts", "replaces", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."green", excluded."yellow", excluded."red", excluded."contacts", excluded."replaces", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'medicine' THEN
@@ -484,6 +551,30 @@ BEGIN
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM attack_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'attack' THEN
+    WITH gone AS (
+      DELETE FROM attack_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM attack_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'attack', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM action_plan_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'actionPlan' THEN
+    WITH gone AS (
+      DELETE FROM action_plan_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM action_plan_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'actionPlan', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
   IF doomed IS NOT NULL THEN DELETE FROM medicine_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'medicine' THEN
     WITH gone AS (
@@ -565,7 +656,7 @@ RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN (SELECT coalesce(string_agg(envelope, ','), '') FROM (
     SELECT concat('{"kind":"person', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, substr(left(extra, -1), 2)), '}}')
+       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, '"questions":' || to_json("questions")::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM person_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
     SELECT concat('{"kind":"personalBest', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
@@ -587,6 +678,14 @@ BEGIN
     SELECT concat('{"kind":"symptoms', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
        concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"cough":' || "cough"::text, '"wheeze":' || "wheeze"::text, '"breathless":' || "breathless"::text, '"nightWaking":' || "night_waking"::text, '"activityLimited":' || "activity_limited"::text, '"tooBreathless":' || "too_breathless"::text, '"triggers":' || "triggers"::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM symptoms_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
+    SELECT concat('{"kind":"attack', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"type":"' || "type"::text || '"', '"days":' || "days"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM attack_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
+    SELECT concat('{"kind":"actionPlan', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"green":' || to_json("green")::text, '"yellow":' || to_json("yellow")::text, '"red":' || to_json("red")::text, '"contacts":' || "contacts"::text, '"replaces":' || "replaces"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM action_plan_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
     SELECT concat('{"kind":"medicine', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
        concat_ws(',', '"name":' || to_json("name")::text, '"strength":' || to_json("strength")::text, '"substance":' || to_json("substance")::text, '"form":"' || "form"::text || '"', '"codes":' || "codes"::text, '"lowStockDays":' || "low_stock_days"::text, '"lowStockUnits":' || "low_stock_units"::text, substr(left(extra, -1), 2)), '}}')
@@ -624,6 +723,8 @@ CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM reading_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM low_reading_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM symptoms_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM attack_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM action_plan_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM medicine_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM schedule_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM stock_change_records AS held WHERE user_id = me) +
@@ -639,6 +740,8 @@ CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
   DELETE FROM reading_records WHERE user_id = me;
   DELETE FROM low_reading_records WHERE user_id = me;
   DELETE FROM symptoms_records WHERE user_id = me;
+  DELETE FROM attack_records WHERE user_id = me;
+  DELETE FROM action_plan_records WHERE user_id = me;
   DELETE FROM medicine_records WHERE user_id = me;
   DELETE FROM schedule_records WHERE user_id = me;
   DELETE FROM stock_change_records WHERE user_id = me;

@@ -1,10 +1,15 @@
 import { type Danger, dangersAt } from '@asthma-diary/core/emergency/danger';
+import { diaryDays } from '@asthma-diary/core/history/days';
 import type { EntryContext } from '@asthma-diary/core/history/describe';
 import type { Entry } from '@asthma-diary/core/history/entry';
+import { type Comparison, earlyNotice, noticeRange } from '@asthma-diary/core/notice/earlyNotice';
+import { rateReading } from '@asthma-diary/core/readings/zones';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
-import { addDays } from '@asthma-diary/core/time/dates';
+import { DAY } from '@asthma-diary/core/time/dates';
 import { dateOf, todayAt } from '@asthma-diary/core/time/moment';
 import { loadRelievers, type Reliever } from '../doses/relief';
+import { loadPlans } from '../plan/plans';
+import { measureAgainAt } from '../reminders/measureAgain';
 import { type Reader, readerOn } from '../store/reader';
 import type { Store } from '../store/store';
 import { loadEntries, loadEntryContext } from './entries';
@@ -18,23 +23,45 @@ export interface Today {
   lastPeakFlow?: DiaryRecord<'reading'>;
   hasReadings: boolean;
   relievers: Reliever[];
+  /** Set while the early notice has something to say, and has not been put away. */
+  noticeFacts?: Comparison[];
+  /** Set while today's latest peak flow is yellow. */
+  yellow?: { steps?: string; remindingAt?: number };
 }
 
 /** Dismissing is done on each device by itself, so that one carer cannot hide the card from another. */
 const dismissalsOf = (personId: string) => `dismissed-dangers/${personId}`;
 
+const noticeHiddenOf = (personId: string) => `notice-hidden-until/${personId}`;
+
+export const hideNotice = (store: Store, personId: string): Promise<void> =>
+  store.setNote(noticeHiddenOf(personId), store.now() + 7 * DAY);
+
+async function readYellow(reader: Reader, personId: string, now: number): Promise<Today['yellow']> {
+  const [plan] = await loadPlans(reader, personId);
+  const at = await measureAgainAt(reader, personId);
+  return { steps: plan?.yellow, remindingAt: at && at > now ? at : undefined };
+}
+
 async function readToday(reader: Reader, personId: string, now: number): Promise<Today> {
   const today = todayAt(now);
-  // 24 hours ago can be two dates back for an entry made in another time zone.
-  const recent = await loadEntries(reader, personId, { from: addDays(today, -2) });
+  const recent = await loadEntries(reader, personId, { from: noticeRange(today).from });
+  const notice = earlyNotice(diaryDays(recent), today);
+  const hiddenUntil = (await reader.note<number>(noticeHiddenOf(personId))) ?? 0;
   const context = await loadEntryContext(reader, personId);
   const dismissed = (await reader.note<string[]>(dismissalsOf(personId))) ?? [];
   const [lastPeakFlow] = await reader.list('reading', { personId, where: { type: 'pef' }, newest: 1 });
+  const isYellow =
+    lastPeakFlow &&
+    dateOf(lastPeakFlow) >= today &&
+    rateReading(lastPeakFlow, context.zones)?.zone === 'yellow';
   return {
     entries: recent.filter((entry) => dateOf(entry) >= today),
     context,
     dangers: dangersAt(now, recent, context.zones).filter(({ key }) => !dismissed.includes(key)),
     lastPeakFlow,
+    noticeFacts: notice.state === 'worse' && now >= hiddenUntil ? notice.facts : undefined,
+    yellow: isYellow ? await readYellow(reader, personId, now) : undefined,
     relievers: await loadRelievers(reader, personId),
     hasReadings: Boolean(lastPeakFlow) || (await reader.list('reading', { personId, newest: 1 })).length > 0,
   };

@@ -1,9 +1,5 @@
-import {
-  currentVersions,
-  isSameRegimen,
-  type Regimen,
-  regimenOf,
-} from '@asthma-diary/core/medicines/schedule';
+import { isSameRegimen, type Regimen, regimenOf } from '@asthma-diary/core/medicines/schedule';
+import { successorOf } from '@asthma-diary/core/records/heads';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { momentAt } from '@asthma-diary/core/time/moment';
 import type { Store } from '../store/store';
@@ -19,10 +15,7 @@ async function addVersion(
   medicine: StoredMedicine,
   regimen: Regimen,
 ): Promise<void> {
-  const current = currentVersions(await loadSchedules(transaction, medicine.id));
-  // After every version that it replaces, whatever this device's clock says.
-  const at = Math.max(store.now(), ...current.map((version) => version.at + 1));
-  const replaces = current.map(({ id }) => id);
+  const { at, replaces } = successorOf(await loadSchedules(transaction, medicine.id), store.now());
   await transaction.save([
     {
       kind: 'schedule',

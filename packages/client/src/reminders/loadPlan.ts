@@ -1,4 +1,5 @@
 /** Gathers what core needs to plan a diary's notifications, for everyone in it. */
+
 import { describeAmount } from '@asthma-diary/core/medicines/describe';
 import { isAnswered, occurrences } from '@asthma-diary/core/medicines/occurrences';
 import type { MedicineStatus } from '@asthma-diary/core/medicines/status';
@@ -17,6 +18,7 @@ import type { Wording } from '@asthma-diary/core/wording/wording';
 import { loadHistory, loadMedicines } from '../medicines/loadMedicines';
 import type { Reader } from '../store/reader';
 import type { Store } from '../store/store';
+import { measureAgainAt } from './measureAgain';
 
 export const SNOOZES_NOTE = 'reminders/snoozes';
 export const TEST_NOTE = 'reminders/test';
@@ -92,7 +94,18 @@ export async function loadPlan(store: Store, options: PlanOptions): Promise<Plan
   const range = { from: addDays(today, -1), to: addDays(today, PLANNED_DAYS) };
   const medicines = await loadMedicines(store);
   const prompts = await dosePrompts(store, medicines, range, options);
+  const notices = await lowStockNotices(store, medicines, options);
   for (const { id: personId } of await store.list('person')) {
+    const againAt = await measureAgainAt(store, personId);
+    if (againAt) {
+      notices.push({
+        id: `again/${personId}`,
+        at: againAt,
+        title: wording.t('reminders.measure.pef'),
+        body: wording.t('plan.yellow.again'),
+        target: { type: 'screen', personId, path: '/reading?type=pef' },
+      });
+    }
     for (const { reminder, date, at } of await loadOpenMeasurements(store, personId, range.from, range.to)) {
       prompts.push({
         at,
@@ -107,7 +120,6 @@ export async function loadPlan(store: Store, options: PlanOptions): Promise<Plan
     }
   }
 
-  const notices = await lowStockNotices(store, medicines, options);
   const testAt = await store.note<number>(TEST_NOTE);
   if (testAt) {
     notices.push({

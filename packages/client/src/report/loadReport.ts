@@ -8,6 +8,7 @@ import {
 import type { DateRange } from '@asthma-diary/core/time/dates';
 import { todayAt } from '@asthma-diary/core/time/moment';
 import { loadEntries, loadEntryContext } from '../diary/entries';
+import { loadAttacks } from '../figures/loadFigures';
 import { loadAccounts } from '../medicines/loadMedicines';
 import type { Store } from '../store/store';
 
@@ -32,6 +33,7 @@ export async function loadReport(
     ),
     entries: await chosenIn(choice.range),
     entriesBefore: await chosenIn(periodBefore(choice.range)),
+    attacks: choice.topics.includes('attacks') ? await loadAttacks(store, person.id, choice.range) : [],
     madeOn: todayAt(store.now()),
   };
 }

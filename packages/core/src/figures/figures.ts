@@ -1,9 +1,12 @@
 /** Every figure that Trends and the PDF state. Too few values give no statistic rather than a shaky one. */
+
 import { least, mean, median } from 'd3-array';
 import type { DiaryDay } from '../history/days';
+import type { Entry } from '../history/entry';
 import type { Reading } from '../readings/reading';
 import { rateReading, type Zone, type ZoneHistory } from '../readings/zones';
-import { partOfDay } from '../time/moment';
+import { type Trigger, triggers } from '../symptoms/symptoms';
+import { dateOf, partOfDay } from '../time/moment';
 
 export const FEWEST_FOR_A_STATISTIC = 5;
 
@@ -62,4 +65,19 @@ export function dailyVariability(days: DiaryDay[]): { percent?: number; days: nu
     percent: percents.length >= FEWEST_FOR_A_STATISTIC ? mean(percents) : undefined,
     days: percents.length,
   };
+}
+
+const TRIGGERS_NAMED = 3;
+
+/** By the number of days on which each was ticked. */
+export function frequentTriggers(entries: Entry[]): { trigger: Trigger; days: number }[] {
+  const symptoms = entries.filter((entry) => entry.kind === 'symptoms');
+  return triggers
+    .map((trigger) => ({
+      trigger,
+      days: new Set(symptoms.filter((entry) => entry.triggers?.includes(trigger)).map(dateOf)).size,
+    }))
+    .filter(({ days }) => days > 0)
+    .sort((a, b) => b.days - a.days)
+    .slice(0, TRIGGERS_NAMED);
 }

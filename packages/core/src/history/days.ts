@@ -41,5 +41,8 @@ function dayOf(date: LocalDate, entries: Entry[]): DiaryDay {
   };
 }
 
+/** A new pack, or an attack entered afterwards, does not make its day one on which no reliever was needed. */
+const saysHowItWent = ({ kind }: Entry): boolean => kind !== 'stockChange' && kind !== 'attack';
+
 export const diaryDays = (entries: Entry[]): DiaryDay[] =>
-  Array.from(group(entries, dateOf), ([date, ofDay]) => dayOf(date, ofDay));
+  Array.from(group(entries.filter(saysHowItWent), dateOf), ([date, ofDay]) => dayOf(date, ofDay));

@@ -118,6 +118,12 @@ export function describeEntry(entry: Entry, context: EntryContext, wording: Word
         title: t(isSymptomFree(entry) ? 'symptoms.none' : 'symptoms.title'),
         details: symptomDetails(entry, wording),
       };
+    case 'attack':
+      return {
+        title: t(`attacks.type.${entry.type}`),
+        value: entry.days ? t('attacks.days', { count: entry.days }) : undefined,
+        details: [],
+      };
     case 'dose':
     case 'stockChange':
       return describeMedicineEntry(entry, context, wording);

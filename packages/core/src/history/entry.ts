@@ -1,7 +1,7 @@
 import type { DiaryRecord } from '../records/registry';
 
 /** The kinds of record that are lines of the history and of the PDF. */
-export const entryKinds = ['reading', 'lowReading', 'symptoms', 'dose', 'stockChange'] as const;
+export const entryKinds = ['reading', 'lowReading', 'symptoms', 'dose', 'stockChange', 'attack'] as const;
 
 export type EntryKind = (typeof entryKinds)[number];
 export type Entry = DiaryRecord<EntryKind>;

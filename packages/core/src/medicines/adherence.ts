@@ -1,9 +1,10 @@
 import { sum } from 'd3-array';
+import { inOrder } from '../records/heads';
 import type { DiaryRecord } from '../records/registry';
 import type { DateRange } from '../time/dates';
 import { dateOf, wallTimeOf } from '../time/moment';
 import { type MedicineHistory, occurrences } from './occurrences';
-import { inOrder, type Schedule } from './schedule';
+import type { Schedule } from './schedule';
 
 /** One medicine over a period, for the doctor. */
 export interface MedicineAccount {

@@ -1,9 +1,11 @@
 /** Dose times for Home, the medicine's page, reminders and the PDF. Due and missed are worked out, never stored. */
+
 import { v5 } from 'uuid';
+import { inOrder } from '../records/heads';
 import type { DiaryRecord } from '../records/registry';
 import { DAY, type DateRange, datesIn, HOUR, type LocalDate, MINUTE } from '../time/dates';
 import { type ClockTime, isAbroad, type Moment, momentOn, wallTimeOf, wallTimeOn } from '../time/moment';
-import { inOrder, type Schedule, type Slot, slotsOn } from './schedule';
+import { type Schedule, type Slot, slotsOn } from './schedule';
 
 export const MISSED_AFTER = 2 * HOUR;
 

@@ -68,16 +68,6 @@ export function regimenOf({
 export const isSameRegimen = (a: Regimen, b: Regimen): boolean =>
   JSON.stringify(regimenOf(a)) === JSON.stringify(regimenOf(b));
 
-/** Every device puts them in the same order. */
-export const inOrder = <S extends Schedule & { id: string }>(versions: S[]): S[] =>
-  [...versions].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
-
-/** Oldest first; the last one applies. There are several if two devices changed it without seeing each other. */
-export function currentVersions<S extends Schedule & { id: string }>(versions: S[]): S[] {
-  const replaced = new Set(versions.flatMap(({ replaces }) => replaces));
-  return inOrder(versions.filter(({ id }) => !replaced.has(id)));
-}
-
 /** The slots with the amounts that hold on that date, whether or not it is a dose day. */
 function steppedSlots({ slots, steps }: Regimen, date: LocalDate): Slot[] {
   const step = steps?.findLast(({ from }) => from <= date);

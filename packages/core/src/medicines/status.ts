@@ -1,11 +1,12 @@
 /** Where a medicine stands now: what Home, the list and the medicine's page show. */
+import { currentVersions } from '../records/heads';
 import type { DiaryRecord } from '../records/registry';
 import { type Outlook, outlookOf } from '../stock/outlook';
 import type { Pack } from '../stock/stock';
 import { addDays, type DateRange, type LocalDate } from '../time/dates';
 import { isAbroad, todayAt } from '../time/moment';
 import { isAnswered, type MedicineHistory, type Occurrence, occurrences } from './occurrences';
-import { currentVersions, hasEnded, intervalOf, isSameRegimen, type Regimen } from './schedule';
+import { hasEnded, intervalOf, isSameRegimen, type Regimen } from './schedule';
 
 export interface MedicineRecords extends MedicineHistory {
   medicine: DiaryRecord<'medicine'>;

@@ -7,10 +7,14 @@ import { localDateSchema } from '../time/moment';
 export const HEIGHT_CM = { min: 40, max: 250 };
 export const HEIGHT_UNIT = plainUnit('cm');
 
+export const MAX_QUESTIONS_LENGTH = 500;
+
 export const personSchema = z.object({
   name: nameSchema.optional(),
   birthDate: localDateSchema.optional(),
   heightCm: z.int().min(HEIGHT_CM.min).max(HEIGHT_CM.max).optional(),
+  /** For the next visit. They stand on the PDF's first page. */
+  questions: z.string().max(MAX_QUESTIONS_LENGTH).optional(),
 });
 
 export type Person = z.infer<typeof personSchema>;

@@ -1,11 +1,13 @@
 /** Every kind of record. Storage, sync, backup and deletion all work from this one list. */
 
 import type { z } from 'zod';
+import { attackSchema } from '../attacks/attack';
 import { doseSchema } from '../doses/dose';
 import { lowReadingSchema } from '../emergency/lowReading';
 import { medicineSchema } from '../medicines/medicine';
 import { scheduleSchema } from '../medicines/schedule';
 import { personSchema } from '../people/person';
+import { actionPlanSchema } from '../plan/actionPlan';
 import { readingSchema } from '../readings/reading';
 import { personalBestSchema, zoneLimitsSchema } from '../readings/zones';
 import { measureReminderSchema, medicineReminderSchema } from '../reminders/reminder';
@@ -26,6 +28,8 @@ export const registry = {
   reading: { schema: readingSchema },
   lowReading: { schema: lowReadingSchema },
   symptoms: { schema: symptomsSchema },
+  attack: { schema: attackSchema },
+  actionPlan: { schema: actionPlanSchema },
   medicine: { schema: medicineSchema },
   schedule: { schema: scheduleSchema, parent: 'medicine' },
   stockChange: { schema: stockChangeSchema, parent: 'medicine' },

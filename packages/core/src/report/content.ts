@@ -1,5 +1,6 @@
 /** What goes into the doctor's PDF. */
 
+import type { Attack } from '../attacks/attack';
 import type { EntryContext } from '../history/describe';
 import type { Entry } from '../history/entry';
 import type { MedicineAccount } from '../medicines/adherence';
@@ -7,7 +8,7 @@ import type { Person } from '../people/person';
 import { readingTypes } from '../readings/measures';
 import { addDays, type DateRange, dayCount, type LocalDate, lastDays, yearsBetween } from '../time/dates';
 
-export const reportTopics = [...readingTypes, 'symptoms', 'medicines'] as const;
+export const reportTopics = [...readingTypes, 'symptoms', 'medicines', 'attacks'] as const;
 export type ReportTopic = (typeof reportTopics)[number];
 
 export interface ReportChoice {
@@ -24,12 +25,14 @@ export interface ReportContent extends ReportChoice {
   entriesBefore: Entry[];
   /** Empty if medicines were left out. */
   medicines: MedicineAccount[];
+  attacks: Attack[];
   madeOn: LocalDate;
   isSample?: boolean;
 }
 
 export function topicOf(entry: Entry): ReportTopic {
   if (entry.kind === 'symptoms') return 'symptoms';
+  if (entry.kind === 'attack') return 'attacks';
   return entry.kind === 'dose' || entry.kind === 'stockChange' ? 'medicines' : entry.type;
 }
 

@@ -1,5 +1,6 @@
 import type { DiaryRecord } from '../records/registry';
 import { sampleMedicines } from './medicines';
+import { samplePlan } from './plan';
 import { sampleReadings } from './readings';
 import { createStory, type SampleOptions } from './story';
 import { sampleSymptoms } from './symptoms';
@@ -13,6 +14,7 @@ export function sampleDiary(options: SampleOptions): DiaryRecord[] {
     ...sampleReadings(story),
     ...sampleSymptoms(story),
     ...sampleMedicines(story),
+    ...samplePlan(story),
   ];
   return records.filter((record) => !('at' in record) || record.at <= options.now);
 }

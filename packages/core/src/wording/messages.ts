@@ -1,10 +1,13 @@
 /** All text that users read, one file a subject. Each file holds both languages, with the same keys. */
 import * as account from './messages/account';
+import * as attacks from './messages/attacks';
 import * as catalog from './messages/catalog';
 import * as common from './messages/common';
 import * as diary from './messages/diary';
 import * as emergency from './messages/emergency';
 import * as medicines from './messages/medicines';
+import * as notice from './messages/notice';
+import * as plan from './messages/plan';
 import * as readings from './messages/readings';
 import * as reminders from './messages/reminders';
 import * as report from './messages/report';
@@ -15,11 +18,14 @@ import * as welcome from './messages/welcome';
 
 const subjects = {
   account,
+  attacks,
   catalog,
   common,
   diary,
   emergency,
   medicines,
+  notice,
+  plan,
   readings,
   reminders,
   report,

@@ -1,15 +1,15 @@
 /** Needs no account, no network and no open diary. */
-import { emergencyNumberIn } from '@asthma-diary/core/emergency/numbers';
-import { useCalendars } from 'expo-localization';
+
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Card, Column, Footnote, Inline } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
-import { showToast } from '@/ui/toast';
 import { useWording } from '@/ui/wording';
+import { EmergencyPlan } from '../plan/EmergencyPlan';
+import { useCall, useEmergencyNumber } from './useCall';
 
 const steps = ['sit', 'reliever', 'breathe'] as const;
 const signs = ['noRelief', 'speech', 'blue', 'exhausted', 'doubt'] as const;
@@ -17,18 +17,22 @@ const signs = ['noRelief', 'speech', 'blue', 'exhausted', 'doubt'] as const;
 export function EmergencyScreen() {
   const { t } = useWording();
   const { colors } = useTheme();
-  const number = emergencyNumberIn(useCalendars()[0].timeZone);
-  const call = () =>
-    Linking.openURL(`tel:${number}`).catch(() =>
-      showToast({ message: t('emergency.cannotCall', { number }) }),
-    );
+  const number = useEmergencyNumber();
+  const call = useCall();
 
   return (
     <Screen
       title={t('emergency.title')}
-      footer={<Button look="emergency" icon={Phone} label={t('emergency.call', { number })} onPress={call} />}
+      footer={
+        <Button
+          look="emergency"
+          icon={Phone}
+          label={t('emergency.call', { number })}
+          onPress={() => call(number)}
+        />
+      }
     >
-      <Text strong>{t('emergency.followPlan')}</Text>
+      <EmergencyPlan />
       <Card role="list" gap="l">
         {steps.map((step, index) => (
           <Inline key={step} role="listitem" gap="m" style={styles.item}>

@@ -6,78 +6,39 @@ import {
   reportTopics,
 } from '@asthma-diary/core/report/content';
 import { type DateRange, dayCount, lastDays } from '@asthma-diary/core/time/dates';
-import Download from 'lucide-react-native/icons/download';
+import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useState } from 'react';
-import { type Destination, destinations, handOverPdf } from '@/platform/handOver';
-import { Button, SideBySide } from '@/ui/Button';
+import { SideBySide } from '@/ui/Button';
 import { useToday } from '@/ui/clock';
 import { DateTimeInput } from '@/ui/DateTimeInput';
 import { ErrorText, Field } from '@/ui/Field';
 import { Loaded } from '@/ui/Loaded';
 import { Footnote, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { Progress } from '@/ui/Progress';
-import { RowGroup } from '@/ui/Row';
+import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { showToast } from '@/ui/toast';
 import { CheckRow } from '@/ui/toggles';
-import { useAction } from '@/ui/useAction';
 import { useWording } from '@/ui/wording';
 import { useDiary, useDiaryQuery } from '../diary/useDiary';
 import { PeriodPicker } from '../trends/PeriodPicker';
-
-const icons = { share: Share, print: Printer, download: Download };
+import { PdfButtons } from './PdfButtons';
 
 function HandOver({ content, stale }: { content: ReportContent; stale: boolean }) {
-  const wording = useWording();
-  const { t } = wording;
-  const { isSample } = useDiary();
-  const [progress, setProgress] = useState<number>();
-  const [failed, setFailed] = useState(false);
-
-  const make = useAction(async (destination: Destination) => {
-    setFailed(false);
-    setProgress(0);
-    try {
-      const { makePdf } = await import('./makePdf');
-      const bytes = await makePdf({ ...content, isSample }, wording, setProgress);
-      await handOverPdf(
-        destination,
-        `${t('report.fileName')}_${content.range.from}_${content.range.to}.pdf`,
-        bytes,
-      );
-      if (destination === 'download') showToast({ message: t('report.done') });
-    } catch {
-      setFailed(true);
-    }
-    setProgress(undefined);
-  });
-
-  if (content.entries.length === 0)
+  const { t } = useWording();
+  const { person, isSample } = useDiary();
+  const { entries, range } = content;
+  if (entries.length === 0)
     return <Notice tone="quiet" icon={FileX} title={t('report.nothing')} body={t('report.nothingBody')} />;
   return (
     <>
-      <ErrorText message={failed ? t('report.failed') : undefined} />
-      {progress === undefined ? (
-        <Footnote>{t('report.entries', { count: content.entries.length })}</Footnote>
-      ) : (
-        <Progress label={t('report.making')} share={progress} />
-      )}
-      <SideBySide>
-        {destinations.map((destination) => (
-          <Button
-            key={destination}
-            look={destination === 'print' ? 'tinted' : 'primary'}
-            icon={icons[destination]}
-            label={t(`report.${destination}`)}
-            busy={make.busy || stale}
-            onPress={() => make.run(destination)}
-          />
-        ))}
-      </SideBySide>
+      <Footnote>{t('report.entries', { count: entries.length })}</Footnote>
+      <PdfButtons
+        fileName={`${t('report.fileName')}_${range.from}_${range.to}`}
+        busy={stale}
+        make={({ makeReport }, options) => makeReport({ ...content, person, isSample }, options)}
+      />
     </>
   );
 }
@@ -103,12 +64,16 @@ export function ExportScreen() {
   const incomplete = range.from < '1900' || range.to < '1900';
   const problem = incomplete ? undefined : rangeProblem(range);
   const error = incomplete ? t('common.problem.date') : problem && t(`report.${problem}`);
+  const names = {
+    symptoms: t('symptoms.title'),
+    medicines: t('report.medicines'),
+    attacks: t('attacks.title'),
+  };
   const nameOf = (topic: ReportTopic) =>
-    topic === 'symptoms'
-      ? t('symptoms.title')
-      : topic === 'medicines'
-        ? t('report.medicines')
-        : t(`readings.type.${topic}`);
+    topic === 'symptoms' || topic === 'medicines' || topic === 'attacks'
+      ? names[topic]
+      : t(`readings.type.${topic}`);
+  const { questions } = useDiary().person;
 
   return (
     <Screen title={t('report.exportPdf')} footer={!error && <Outcome range={range} topics={topics} />}>
@@ -130,6 +95,14 @@ export function ExportScreen() {
         ))}
       </SideBySide>
       <ErrorText message={error} />
+      <RowGroup>
+        <Row
+          icon={MessageCircleQuestionMark}
+          title={t('report.questions')}
+          detail={questions}
+          onPress={() => router.navigate('/questions')}
+        />
+      </RowGroup>
       <Section title={t('report.include')}>
         <RowGroup>
           {reportTopics.map((topic) => (

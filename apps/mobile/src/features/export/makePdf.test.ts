@@ -26,10 +26,10 @@ test('the PDF is made although the phone’s own TextDecoder knows only UTF-8', 
     medicines: [],
     madeOn: range.to,
   };
-  const bytes = await require('./makePdf').makePdf(
-    content,
-    createWording({ language: 'de', weightUnit: 'kg' }),
-    () => {},
+  const { makeReport, pdfOptions } = require('./makePdf');
+  const bytes = await makeReport(
+    { ...content, attacks: [] },
+    pdfOptions(createWording({ language: 'de', weightUnit: 'kg' }), () => {}),
   );
   expect(String.fromCharCode(...bytes.slice(0, 5))).toBe('%PDF-');
 }, 120_000);

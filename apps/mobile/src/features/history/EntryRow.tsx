@@ -16,6 +16,7 @@ const editors: Record<EntryKind, string> = {
   reading: '/reading',
   lowReading: '/low-reading',
   symptoms: '/symptoms',
+  attack: '/attack',
   dose: '/dose',
   stockChange: '/medicine/stock',
 };

@@ -15,6 +15,8 @@ import { RelieverButton } from '../doses/RelieverButton';
 import { DangerCard } from '../emergency/DangerCard';
 import { EmergencyLink } from '../emergency/EmergencyLink';
 import { EntryRow } from '../history/EntryRow';
+import { EarlyNoticeCard } from '../notice/EarlyNoticeCard';
+import { YellowCard } from '../plan/YellowCard';
 import { NoSymptomsButton } from '../symptoms/NoSymptomsButton';
 import { SyncLine } from '../sync/SyncStatus';
 import { NextUp } from './NextUp';
@@ -64,7 +66,9 @@ export function HomeScreen() {
             <SampleNotice />
             <SyncLine />
             <TodayCard today={today} />
+            {today.yellow && <YellowCard yellow={today.yellow} />}
             <Actions today={today} />
+            {today.noticeFacts && <EarlyNoticeCard facts={today.noticeFacts} />}
             <NextUp />
             <TodaysEntries today={today} />
             <AccountOffer occasional />

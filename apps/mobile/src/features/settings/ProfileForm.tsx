@@ -2,7 +2,6 @@ import { HEIGHT_CM, HEIGHT_UNIT } from '@asthma-diary/core/people/person';
 import { typedNumber } from '@asthma-diary/core/readings/typedValue';
 import { MAX_NAME_LENGTH, optionalText } from '@asthma-diary/core/records/fields';
 import { useForm } from 'react-hook-form';
-import { useToday } from '@/ui/clock';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { FormDate, FormNumber, FormText } from '@/ui/form/fields';
 import { Footnote } from '@/ui/layout';
@@ -12,7 +11,6 @@ import { useDiary } from '../diary/useDiary';
 export function ProfileForm() {
   const { t } = useWording();
   const { store, person } = useDiary();
-  const today = useToday();
   const form = useForm({
     defaultValues: {
       name: person.name ?? '',
@@ -47,7 +45,7 @@ export function ProfileForm() {
         name="birthDate"
         label={t('settings.profile.birthDate')}
         hint={t('settings.profile.birthDateHint')}
-        check={(date) => (date > today ? t('common.problem.futureDate') : undefined)}
+        notInFuture
         optional
       />
       <FormNumber

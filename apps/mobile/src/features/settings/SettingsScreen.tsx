@@ -2,6 +2,7 @@ import { limitsAt, personalBestAt } from '@asthma-diary/core/readings/zones';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
@@ -45,6 +46,7 @@ function PersonRows() {
         value={limits && `${limits.green} / ${format.percent(limits.yellow)}`}
         onPress={open('/zone-limits')}
       />
+      <Row icon={ClipboardList} title={t('plan.title')} onPress={open('/plan')} />
     </RowGroup>
   );
 }

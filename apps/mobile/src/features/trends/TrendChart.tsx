@@ -1,4 +1,5 @@
 import { drawChart, grainOf } from '@asthma-diary/core/chart/chart';
+import { attackPanels } from '@asthma-diary/core/chart/eventPanels';
 import { readingPanel } from '@asthma-diary/core/chart/readingPanel';
 import { reliefPanel, symptomPanels } from '@asthma-diary/core/chart/symptomPanels';
 import { useMemo } from 'react';
@@ -18,7 +19,7 @@ export function TrendChart({ trend, summary }: { trend: Trend; summary: string }
   // The column, less the screen's and the card's padding. Measuring it would cost a second frame.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 4 * space.l;
   const fontSize = typeStyles.caption.size * Math.min(useTheme().textScale, LARGEST_LABEL_SCALE);
-  const { subject, range, entries, context } = trend;
+  const { subject, range, entries, context, attacks } = trend;
 
   const scene = useMemo(() => {
     const readings = entries.filter((entry) => entry.kind === 'reading');
@@ -26,8 +27,8 @@ export function TrendChart({ trend, summary }: { trend: Trend; summary: string }
       subject === 'symptoms'
         ? [...symptomPanels(entries, 4.2), reliefPanel(entries, 5)]
         : [readingPanel({ type: subject, readings, zones: context.zones }, 19)];
-    return drawChart({ range, width, fontSize, wording }, panels);
-  }, [subject, range, entries, context, width, fontSize, wording]);
+    return drawChart({ range, width, fontSize, wording }, [...panels, ...attackPanels(attacks)]);
+  }, [subject, range, entries, context, attacks, width, fontSize, wording]);
 
   const legend =
     subject === 'symptoms'

@@ -18,6 +18,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
 import { EntryList } from '../history/EntryList';
+import { FourWeeks } from './FourWeeks';
 import { PeriodPicker, usePeriodName } from './PeriodPicker';
 import { TrendChart } from './TrendChart';
 import { type Subject, type Trend, useTrend } from './useTrend';
@@ -124,6 +125,7 @@ export function TrendsScreen() {
                 />
                 <PeriodPicker days={days} onChange={setDays} />
                 <TrendCard trend={trend} asTable={asTable} onToggle={() => setAsTable(!asTable)} />
+                {!asTable && <FourWeeks />}
               </Column>
             }
           />

@@ -1,4 +1,6 @@
 import { loadEntryContext } from '@asthma-diary/client/diary/entries';
+import { loadAttacks } from '@asthma-diary/client/figures/loadFigures';
+import type { Attack } from '@asthma-diary/core/attacks/attack';
 import { isSymptomOrRelief } from '@asthma-diary/core/chart/symptomPanels';
 import type { EntryContext } from '@asthma-diary/core/history/describe';
 import type { Entry } from '@asthma-diary/core/history/entry';
@@ -15,6 +17,7 @@ export interface Trend {
   /** Oldest first. */
   entries: Entry[];
   context: EntryContext;
+  attacks: Attack[];
 }
 
 export const useTrend = (subject: Subject, range: DateRange) =>
@@ -29,5 +32,11 @@ export const useTrend = (subject: Subject, range: DateRange) =>
             .filter(isSymptomOrRelief)
             .sort((a, b) => wallTimeOf(a) - wallTimeOf(b))
         : await store.list('reading', { ...days, where: { type: subject } });
-    return { subject, range, entries, context: await loadEntryContext(store, personId) };
+    return {
+      subject,
+      range,
+      entries,
+      context: await loadEntryContext(store, personId),
+      attacks: await loadAttacks(store, personId, range),
+    };
   });

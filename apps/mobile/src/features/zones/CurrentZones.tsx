@@ -1,3 +1,4 @@
+import { describeZoneSpans } from '@asthma-diary/core/plan/describe';
 import { type ZoneHistory, zoneScaleAt, zones } from '@asthma-diary/core/readings/zones';
 import { Section } from '@/ui/layout';
 import { Row, RowGroup } from '@/ui/Row';
@@ -7,19 +8,11 @@ import { useDiary } from '../diary/useDiary';
 
 /** The zones in L/min, to compare with the doctor's plan. */
 export function CurrentZones({ history }: { history: ZoneHistory }) {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const scale = zoneScaleAt(history, useDiary().store.now());
   if (!scale) return null;
-  const green = Math.ceil(scale.greenFrom);
-  const yellow = Math.ceil(scale.yellowFrom);
-  const spans = {
-    green: t('settings.zoneFrom', { value: format.measurement('pef', green) }),
-    yellow: t('settings.zoneBetween', {
-      from: format.value('pef', yellow),
-      to: format.measurement('pef', green - 1),
-    }),
-    red: t('settings.zoneBelow', { value: format.measurement('pef', yellow) }),
-  };
+  const spans = describeZoneSpans(scale, wording);
   return (
     <Section title={t('settings.zonesNow')}>
       <RowGroup>

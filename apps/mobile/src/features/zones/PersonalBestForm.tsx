@@ -8,11 +8,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useToday } from '@/ui/clock';
 import { FormScreen } from '@/ui/form/FormScreen';
-import { FormNumber } from '@/ui/form/fields';
+import { FormDate, FormNumber } from '@/ui/form/fields';
 import { useWording } from '@/ui/wording';
 import { RecordEditor } from '../diary/RecordEditor';
 import { useDiary } from '../diary/useDiary';
-import { AppliesFrom } from './AppliesFrom';
 
 function PersonalBestForm({ best }: { best?: DiaryRecord<'personalBest'> }) {
   const { t, format } = useWording();
@@ -57,7 +56,7 @@ function PersonalBestForm({ best }: { best?: DiaryRecord<'personalBest'> }) {
         hero
         autoFocus
       />
-      <AppliesFrom />
+      <FormDate name="from" label={t('settings.appliesFrom')} notInFuture />
     </FormScreen>
   );
 }

@@ -6,12 +6,11 @@ import { effectiveFrom } from '@asthma-diary/core/time/typedMoment';
 import { useForm } from 'react-hook-form';
 import { useToday } from '@/ui/clock';
 import { FormScreen } from '@/ui/form/FormScreen';
-import { FormNumber } from '@/ui/form/fields';
+import { FormDate, FormNumber } from '@/ui/form/fields';
 import { Loaded } from '@/ui/Loaded';
 import { useWording } from '@/ui/wording';
 import { RecordEditor } from '../diary/RecordEditor';
 import { useDiary } from '../diary/useDiary';
-import { AppliesFrom } from './AppliesFrom';
 import { useZones } from './useZones';
 
 const PERCENT = plainUnit('%');
@@ -71,7 +70,7 @@ function ZoneLimitsForm({ limits, history }: { limits?: DiaryRecord<'zoneLimits'
           percentOf(yellow) >= percentOf(form.getValues('green')) ? t('settings.limits.order') : undefined
         }
       />
-      <AppliesFrom />
+      <FormDate name="from" label={t('settings.appliesFrom')} notInFuture />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 /** Fields that keep their value in the surrounding `FormScreen`. A `check` returns an error message, or nothing. */
+
 import type { DisplayUnit, ValueRange } from '@asthma-diary/core/readings/measures';
 import { describeValueProblem, readTypedValue } from '@asthma-diary/core/readings/typedValue';
 import { MAX_NOTE_LENGTH } from '@asthma-diary/core/records/fields';
@@ -9,6 +10,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../Button';
 import { type Option, Segmented } from '../choices';
+import { useToday } from '../clock';
 import { DateTimeInput } from '../DateTimeInput';
 import { Field, type FieldProps } from '../Field';
 import { Inline } from '../layout';
@@ -70,10 +72,18 @@ export function FormNote() {
   return <FormText name="note" label={t('common.note')} multiline maxLength={MAX_NOTE_LENGTH} />;
 }
 
-export function FormDate({ name, check, optional, ...props }: Bound & FieldProps & { optional?: boolean }) {
+export function FormDate({
+  name,
+  check,
+  optional,
+  notInFuture,
+  ...props
+}: Bound & FieldProps & { optional?: boolean; notInFuture?: boolean }) {
   const { t } = useWording();
+  const today = useToday();
   function validate(typed: string) {
     if (!typed && optional) return undefined;
+    if (notInFuture && typed > today) return t('common.problem.futureDate');
     return localDateSchema.safeParse(typed).success && typed >= '1900'
       ? check?.(typed)
       : t('common.problem.date');

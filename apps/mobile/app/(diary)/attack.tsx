@@ -1,0 +1,1 @@
+export { AttackEditor as default } from '@/features/attacks/AttackForm';

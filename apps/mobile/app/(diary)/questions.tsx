@@ -1,0 +1,1 @@
+export { QuestionsForm as default } from '@/features/export/QuestionsForm';
