@@ -1,5 +1,6 @@
 import { describeEntry, describeRating } from '@asthma-diary/core/history/describe';
 import type { Entry } from '@asthma-diary/core/history/entry';
+import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import type { ReportContent } from '@asthma-diary/core/report/content';
 import { dateOf } from '@asthma-diary/core/time/moment';
 import type { Wording } from '@asthma-diary/core/wording/wording';
@@ -37,10 +38,13 @@ export async function writeEntryTable(
       strong: rating?.zone === 'red' || entry.kind === 'lowReading',
     };
   }
-  function routineRow(date: string, doses: Entry[]): TableRow {
-    const listed = groups(doses, (dose) => describeEntry(dose, context, wording).title).map(
-      ([name, taken]) =>
-        `${name} ${taken.map((dose) => `${format.time(dose)} (${'amount' in dose ? format.number(dose.amount) : ''})`).join(', ')}`,
+  function routineRow(date: string, doses: DiaryRecord<'dose'>[]): TableRow {
+    const listed = groups(
+      doses,
+      ({ medicineId }) => context.medicines.find(({ id }) => id === medicineId)?.name,
+    ).map(
+      ([name = '', taken]) =>
+        `${name} ${taken.map((dose) => `${format.time(dose)} (${format.number(dose.amount)})`).join(', ')}`,
     );
     return {
       cells: [
@@ -52,7 +56,7 @@ export async function writeEntryTable(
     };
   }
   const rows = groups(entries, dateOf).flatMap(([date, ofDay]) => {
-    const routine = ofDay.filter(isRoutine);
+    const routine = ofDay.filter((entry) => entry.kind === 'dose').filter(isRoutine);
     return [
       ...ofDay.filter((entry) => !isRoutine(entry)).map(rowOf),
       ...(routine.length > 0 ? [routineRow(date, routine)] : []),

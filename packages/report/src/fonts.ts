@@ -13,7 +13,7 @@ export interface Run {
 }
 
 export interface Fonts {
-  files: Map<FontName, Uint8Array>;
+  faces: Map<FontName, Font>;
   /** In the order in which they are drawn, from the left. */
   runsOf(text: string, font: 'regular' | 'bold'): Run[];
   /** Some character had no font, and is printed as a box. */
@@ -26,15 +26,21 @@ const JOINS = /\u200c|\u200d|\ufe0e|\ufe0f|\u20e3/;
 /** Latin-1 and our own punctuation, which is nearly all text, and all in Inter. */
 const PLAIN = /^[ -~\u00a0-\u00ff–’₂\u202f]*$/;
 
+/** Inter would turn a typed "->" into an arrow. Kerning is slow, and shows only in the bold headings. */
+function plainlyShaped(face: Font, kern: boolean): Font {
+  const layout = face.layout.bind(face);
+  return Object.assign(face, {
+    layout: (text: string) => layout(text, { calt: false, kern, ccmp: !PLAIN.test(text) }),
+  });
+}
+
 export async function loadFonts(load: LoadFont, usersText: string): Promise<Fonts> {
-  const files = new Map<FontName, Uint8Array>();
   const faces = new Map<FontName, Font>();
   const has = (name: FontName, character: string) =>
     faces.get(name)?.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
   async function add(name: FontName) {
-    const bytes = await load(name);
-    files.set(name, bytes);
-    faces.set(name, create(bytes) as Font);
+    const face = create(await load(name)) as Font;
+    faces.set(name, name === 'regular' || name === 'bold' ? plainlyShaped(face, name === 'bold') : face);
   }
 
   await add('regular');
@@ -69,7 +75,7 @@ export async function loadFonts(load: LoadFont, usersText: string): Promise<Font
   }
 
   return {
-    files,
+    faces,
     runsOf,
     incomplete: foreign.some((character) => !has('arabic', character) && !has('emoji', character)),
   };

@@ -27,7 +27,8 @@ const MARGIN = { side: 44, top: 50, bottom: 46 };
 export function createSheet(fonts: Fonts, options: PDFKit.PDFDocumentOptions) {
   // No default font: Helvetica's metrics are not in the build for phones and browsers.
   const doc = new PDFDocument({ ...options, font: '', margin: 0, bufferPages: true });
-  for (const [name, bytes] of fonts.files) doc.registerFont(name, bytes);
+  // pdfkit takes a parsed font too, which its type definitions do not say.
+  for (const [name, face] of fonts.faces) doc.registerFont(name, face as unknown as Uint8Array);
 
   const runsOf = (text: string, style: TextStyle) => fonts.runsOf(text, style.strong ? 'bold' : 'regular');
   // With `features`, pdfkit shapes a run as a whole rather than word by word, which Arabic needs.
@@ -42,28 +43,30 @@ export function createSheet(fonts: Fonts, options: PDFKit.PDFDocumentOptions) {
     const { size, color = inks.text, anchor = 'start' } = style;
     let pen = anchor === 'start' ? x : x - widthOf(text, style) / (anchor === 'end' ? 1 : 2);
     doc.fillColor(color);
-    for (const run of runsOf(text, style)) {
+    const runs = runsOf(text, style);
+    for (const run of runs) {
       doc
         .font(run.font, size)
         .text(run.text, pen, y, { lineBreak: false, baseline: 'alphabetic', ...shaping(run) });
-      pen += widthOfRun(run, size);
+      if (run !== runs.at(-1)) pen += widthOfRun(run, size);
     }
   }
 
   function wrapParagraph(paragraph: string, width: number, style: TextStyle): string[] {
     if (widthOf(paragraph, style) <= width) return [paragraph];
-    // A word wider than the column is broken anywhere.
-    const pieces = paragraph
-      .split(/(?= )/)
-      .flatMap((word) => (widthOf(word, style) > width ? [...word] : word));
+    // Words keep the space after them, as in pdfkit's own cache of shaped words. An overlong one breaks anywhere.
+    const pieces = (paragraph.match(/[^ ]* |[^ ]+/g) ?? []).flatMap((word) =>
+      widthOf(word, style) > width ? [...word] : word,
+    );
     const lines = [''];
     let used = 0;
     for (const piece of pieces) {
-      used += widthOf(piece, style);
+      const pieceWidth = widthOf(piece, style);
+      used += pieceWidth;
       if (used <= width) lines[lines.length - 1] += piece;
       else {
-        lines.push(piece.trimStart());
-        used = widthOf(piece.trimStart(), style);
+        lines.push(piece);
+        used = pieceWidth;
       }
     }
     return lines;

@@ -27,10 +27,12 @@ interface Props {
 export function Notice({ tone = 'info', icon, title, body, action, children }: Props) {
   const { colors, textScale } = useTheme();
   const { ground, ink } = tones[tone];
+  // The button moves under the text rather than break a long word, such as a medicine's name.
+  const narrowest = Math.max(190, ...title.split(' ').map((word) => 34 + word.length * 9.5));
   return (
     <Card style={{ backgroundColor: colors[ground] }}>
       <Inline wrap style={styles.line}>
-        <Inline gap="m" style={[styles.message, { flexBasis: 190 * textScale }]}>
+        <Inline gap="m" style={[styles.message, { flexBasis: narrowest * textScale }]}>
           <Icon shape={icon} color={ink} />
           <Column gap="xs" style={styles.texts}>
             <Text strong>{title}</Text>

@@ -48,9 +48,11 @@ export function RowContent({ title, detail, value, icon, leading, color }: RowPr
 /** A line of a list. Put rows in a `RowGroup`. */
 export function Row(props: RowProps) {
   const { onPress, trailing } = props;
-  const style = [rowStyles.row, rowStyles.main];
+  // With large text there is no room beside the words.
+  const stacked = useTheme().textScale > 1.25;
+  const style = [rowStyles.row, !stacked && rowStyles.main];
   return (
-    <View style={rowStyles.frame}>
+    <View style={!stacked && rowStyles.frame}>
       {onPress ? (
         <Touchable onPress={onPress} style={style}>
           <RowContent {...props} />
@@ -61,7 +63,7 @@ export function Row(props: RowProps) {
           <RowContent {...props} />
         </View>
       )}
-      {trailing && <View style={rowStyles.trailing}>{trailing}</View>}
+      {trailing && <View style={stacked ? rowStyles.below : rowStyles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -104,7 +106,8 @@ export const rowStyles = StyleSheet.create({
   main: { flex: 1 },
   texts: { flex: 1, gap: 2 },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, minWidth: 0 },
+  below: { alignItems: 'flex-end', paddingHorizontal: space.l, paddingBottom: space.m },
   trailing: { paddingRight: space.l, paddingVertical: space.s, maxWidth: '50%' },
 });
 

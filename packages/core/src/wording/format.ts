@@ -1,7 +1,9 @@
 /** Numbers and times as the person reads them, the same on screen and in the PDF. */
+
 import { displayUnitOf, type ReadingType, type WeightUnit } from '../readings/measures';
 import { type DateRange, type LocalDate, startOfDate } from '../time/dates';
 import { type ClockTime, type Moment, wallTimeOf } from '../time/moment';
+import { once } from './once';
 import type { Translate } from './translate';
 
 const dateStyles = {
@@ -26,16 +28,8 @@ export type DateStyle = keyof typeof dateStyles;
 /** Keeps a number and its unit on one line. */
 export const NO_BREAK_SPACE = '\u00a0';
 
-/** Intl's formatters are slow to make and quick to use. */
-function once<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new Map<Key, Value>();
-  return (key) => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key) as Value;
-  };
-}
-
 export function createFormat(t: Translate, locale: string, weightUnit: WeightUnit) {
+  // Intl's formatters are slow to make and quick to use.
   // Wall times are formatted as UTC, so the device's present time zone never shifts them.
   const dates = once(
     (style: DateStyle) => new Intl.DateTimeFormat(locale, { ...dateStyles[style], timeZone: 'UTC' }),

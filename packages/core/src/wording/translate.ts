@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { type Language, type Messages, messagesIn } from './messages';
+import { once } from './once';
 
 type WithoutPluralSuffix<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 
@@ -24,5 +25,9 @@ export function createTranslate(language: Language): Translate {
     interpolation: { escapeValue: false },
   });
   // `replace` keeps a value's name from being read as one of i18next's options.
-  return (key, values) => i18n.t(key, { count: values?.count as number | undefined, replace: values });
+  const translate: Translate = (key, values) =>
+    i18n.t(key, { count: values?.count as number | undefined, replace: values });
+  // A long list or a PDF asks for the same few messages thousands of times.
+  const plain = once(translate);
+  return (key, values) => (values ? translate(key, values) : plain(key));
 }

@@ -18,7 +18,7 @@ export const de: typeof en = {
   record: 'Anfall eintragen',
   edit: 'Anfall bearbeiten',
   what: 'Was ist passiert?',
-  type: { steroidCourse: 'Kortisonstoß', urgentVisit: 'Akutbesuch', admission: 'Klinikaufenthalt' },
+  type: { steroidCourse: 'Kortisonstoß', urgentVisit: 'Akutbesuch', admission: 'Krankenhaus' },
   explain:
     'Eine Behandlung mit Kortisontabletten, ein ungeplanter Besuch in Praxis oder Notaufnahme oder ein Aufenthalt im Krankenhaus. Tragen Sie jedes einzeln ein.',
   firstDay: 'Erster Tag',
