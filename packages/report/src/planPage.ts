@@ -68,12 +68,14 @@ export async function makePlanPage(
     const top = sheet.y + PADDING;
     const height = 2 * PADDING + lineHeightOf(HEADING) + 4 + steps.length * lineHeightOf(style);
     doc
+      .save()
       .roundedRect(sheet.left, top, sheet.width, height, 8)
       .lineWidth(1)
       .fillAndStroke(colours[`${zone}Band`], colours[`${zone}Mark`]);
     doc
       .path(zoneSymbols[zone](sheet.left + PADDING + 6, top + PADDING + 9, 5.5))
-      .fill(colours[`${zone}Mark`]);
+      .fill(colours[`${zone}Mark`])
+      .restore();
     sheet.writeLines([t(`plan.steps.${zone}`)], sheet.left + PADDING + 20, top + PADDING, HEADING);
     if (scale)
       sheet.writeLines([describeZoneSpans(scale, wording)[zone]], sheet.right - PADDING, top + PADDING + 2, {

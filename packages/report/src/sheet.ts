@@ -2,7 +2,7 @@
 import PDFDocument from 'pdfkit';
 import type { Fonts, Run } from './fonts';
 
-export const inks = { text: '#14232E', muted: '#4A5D6B', border: '#6F818E', divider: '#C9D3DA' };
+export const inks = { text: '#000000', muted: '#4A5D6B', border: '#6F818E', divider: '#C9D3DA' };
 
 export interface TextStyle {
   size: number;
@@ -40,9 +40,10 @@ export function createSheet(fonts: Fonts, options: PDFKit.PDFDocumentOptions) {
 
   /** One line, on the baseline `y`. */
   function write(text: string, x: number, y: number, style: TextStyle): void {
-    const { size, color = inks.text, anchor = 'start' } = style;
+    const { size, color, anchor = 'start' } = style;
     let pen = anchor === 'start' ? x : x - widthOf(text, style) / (anchor === 'end' ? 1 : 2);
-    doc.fillColor(color);
+    // A page starts out black, which spares thousands of table cells from setting it.
+    if (color) doc.save().fillColor(color);
     const runs = runsOf(text, style);
     for (const run of runs) {
       doc
@@ -50,6 +51,7 @@ export function createSheet(fonts: Fonts, options: PDFKit.PDFDocumentOptions) {
         .text(run.text, pen, y, { lineBreak: false, baseline: 'alphabetic', ...shaping(run) });
       if (run !== runs.at(-1)) pen += widthOfRun(run, size);
     }
+    if (color) doc.restore();
   }
 
   function wrapParagraph(paragraph: string, width: number, style: TextStyle): string[] {

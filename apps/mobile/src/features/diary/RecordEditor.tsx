@@ -1,5 +1,4 @@
 import type { DiaryRecord, Kind } from '@asthma-diary/core/records/registry';
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { useWording } from '@/ui/wording';
-import { useDiary } from './useDiary';
+import { useSnapshot } from './useDiary';
 
 interface Props<K extends Kind> {
   kind: K;
@@ -15,17 +14,14 @@ interface Props<K extends Kind> {
   children(record: DiaryRecord<K> | undefined): ReactNode;
 }
 
-/** Reads the record once, so that nothing changes under the person's hands while they edit it. */
 export function RecordEditor<K extends Kind>({ kind, children }: Props<K>) {
   const { t } = useWording();
-  const { store } = useDiary();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const query = useQuery({
-    queryKey: ['editing', kind, id],
-    queryFn: async () => ({ record: await store.get(kind, id ?? '') }),
-    enabled: Boolean(id),
-    gcTime: 0,
-  });
+  const query = useSnapshot(
+    [kind, id],
+    async ({ store }) => ({ record: await store.get(kind, id ?? '') }),
+    Boolean(id),
+  );
   if (!id || query.data?.record) return children(query.data?.record);
   if (query.isPending) return null;
   return (

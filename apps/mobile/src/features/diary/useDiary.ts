@@ -36,3 +36,14 @@ export function useDiaryQuery<Data>(key: unknown[], load: (diary: Diary) => Prom
     gcTime: 60_000,
   });
 }
+
+/** For forms: reads once, afresh, so that nothing changes under the person's hands. */
+export function useSnapshot<Data>(key: unknown[], load: (diary: Diary) => Promise<Data>, enabled = true) {
+  const diary = useDiary();
+  return useQuery({
+    queryKey: ['snapshot', diary.personId, ...key],
+    queryFn: () => load(diary),
+    enabled,
+    gcTime: 0,
+  });
+}

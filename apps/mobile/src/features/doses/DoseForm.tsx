@@ -13,7 +13,7 @@ import { FormChoice, FormNote } from '@/ui/form/fields';
 import { Loaded } from '@/ui/Loaded';
 import { useWording } from '@/ui/wording';
 import { RecordEditor } from '../diary/RecordEditor';
-import { useDiary, useDiaryQuery } from '../diary/useDiary';
+import { useDiary, useSnapshot } from '../diary/useDiary';
 import { useEntryDeletion } from '../history/useEntryDeletion';
 import { AmountField } from './AmountField';
 
@@ -21,7 +21,7 @@ function DoseForm({ dose, isNew }: { dose: DiaryRecord<'dose'>; isNew?: boolean 
   const { t, format } = useWording();
   const { store } = useDiary();
   const { medicineId = '', status, purpose, dueDate, dueTime } = dose;
-  const medicine = useDiaryQuery(
+  const medicine = useSnapshot(
     ['medicine-record', medicineId],
     async () => (await store.get('medicine', medicineId)) ?? null,
   ).data;
@@ -83,7 +83,7 @@ function DoseForm({ dose, isNew }: { dose: DiaryRecord<'dose'>; isNew?: boolean 
 /** A scheduled dose without an answer. Its time starts at when it was due, or now if that is still to come. */
 function UnansweredDose() {
   const [ref] = doseRefsIn(useLocalSearchParams<{ due?: string }>().due);
-  const query = useDiaryQuery(['unanswered', ref], async ({ store, personId }) => {
+  const query = useSnapshot(['unanswered', ref], async ({ store, personId }) => {
     const occurrence = ref && (await findOccurrence(store, ref, store.now()));
     return occurrence
       ? doseFor(occurrence, personId, 'taken', momentAt(Math.min(occurrence.dueAt, store.now())))

@@ -9,7 +9,6 @@ import {
 } from '@asthma-diary/core/plan/actionPlan';
 import { zones } from '@asthma-diary/core/readings/zones';
 import { MAX_NAME_LENGTH, optionalText } from '@asthma-diary/core/records/fields';
-import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { Button, SideBySide } from '@/ui/Button';
@@ -18,7 +17,7 @@ import { FormText } from '@/ui/form/fields';
 import { Loaded } from '@/ui/Loaded';
 import { Footnote, Inline, Section } from '@/ui/layout';
 import { useWording } from '@/ui/wording';
-import { useDiary } from '../diary/useDiary';
+import { useDiary, useSnapshot } from '../diary/useDiary';
 
 const NO_CONTACT = { name: '', phone: '' };
 
@@ -105,12 +104,6 @@ function PlanForm({ plan }: { plan?: ActionPlan }) {
 }
 
 export function PlanEditor() {
-  const { store, personId } = useDiary();
-  // Read once, so that nothing changes under the person's hands.
-  const query = useQuery({
-    queryKey: ['editing', 'actionPlan', personId],
-    queryFn: () => loadPlans(store, personId),
-    gcTime: 0,
-  });
+  const query = useSnapshot(['plans'], ({ store, personId }) => loadPlans(store, personId));
   return <Loaded query={query}>{([plan]) => <PlanForm plan={plan} />}</Loaded>;
 }

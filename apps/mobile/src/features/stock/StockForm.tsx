@@ -13,7 +13,7 @@ import { FormDate, FormNumber } from '@/ui/form/fields';
 import { Loaded } from '@/ui/Loaded';
 import { useWording } from '@/ui/wording';
 import { RecordEditor } from '../diary/RecordEditor';
-import { useDiary, useDiaryQuery } from '../diary/useDiary';
+import { useDiary, useSnapshot } from '../diary/useDiary';
 import { useEntryDeletion } from '../history/useEntryDeletion';
 
 type StoredChange = DiaryRecord<'stockChange'>;
@@ -86,7 +86,7 @@ function WithMedicine({ stored }: { stored?: StoredChange }) {
     ...params,
     change: stockChangeSchema.shape.change.catch('pack').parse(params.change),
   };
-  const query = useDiaryQuery(['stock-form', medicineId], async ({ store }) => ({
+  const query = useSnapshot(['stock-form', medicineId], async ({ store }) => ({
     medicine: await store.get('medicine', medicineId),
     lastPack: (
       await store.list('stockChange', { parentId: medicineId, where: { change: 'pack' }, newest: 1 })

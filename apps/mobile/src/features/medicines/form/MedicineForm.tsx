@@ -27,7 +27,7 @@ import { RowGroup } from '@/ui/Row';
 import { CheckRow } from '@/ui/toggles';
 import { useWording } from '@/ui/wording';
 import { RecordEditor } from '../../diary/RecordEditor';
-import { useDiary, useDiaryQuery } from '../../diary/useDiary';
+import { useDiary, useSnapshot } from '../../diary/useDiary';
 import { AmountField } from '../../doses/AmountField';
 import { askOnceForNotifications } from '../../reminders/reminders';
 import { CourseFields } from './CourseFields';
@@ -79,10 +79,7 @@ function useMedicineValues({ stored, product }: Props) {
   return useForm({ defaultValues });
 }
 
-function MedicineForm(props: Props) {
-  const { product } = props;
-  // Kept as it was when the form opened, to tell what the person changed.
-  const [stored] = useState(props.stored);
+function MedicineForm({ stored, product }: Props) {
   const { t, format } = useWording();
   const { store, personId } = useDiary();
   const today = useToday();
@@ -228,14 +225,10 @@ function MedicineForm(props: Props) {
 }
 
 function StoredMedicineForm({ medicine }: { medicine: DiaryRecord<'medicine'> }) {
-  const query = useDiaryQuery(['regimen', medicine.id], async ({ store }) =>
+  const query = useSnapshot(['regimen', medicine.id], async ({ store }) =>
     regimenIn(await loadSchedules(store, medicine.id)),
   );
-  // A remembered answer may be from before the last edit.
-  const isFresh = query.isFetchedAfterMount || !query.isStale;
-  return (
-    <Loaded query={query}>{(regimen) => isFresh && <MedicineForm stored={{ medicine, regimen }} />}</Loaded>
-  );
+  return <Loaded query={query}>{(regimen) => <MedicineForm stored={{ medicine, regimen }} />}</Loaded>;
 }
 
 /** Opens the form for a new medicine. The product waits here, so that its name stays out of the address bar. */
