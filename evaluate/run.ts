@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { roundTo } from '@asthma-diary/core/readings/measures';
 import { program } from 'commander';
+import { readDwdArchive } from '../scripts/pollen/archive';
+import { scoreArchive } from './pollen/score';
 import { appRule, plainRule } from './warnings/rules';
 import { score } from './warnings/score';
 import { readStudy } from './warnings/study';
@@ -19,6 +21,18 @@ program
     });
     console.table({ 'Under 80 % of best': plain, 'Early notice': ours });
     console.log(JSON.stringify(ours, ['attacks', 'caught', 'falseAlarmsPerMonth']));
+  });
+
+program
+  .command('pollen <file>')
+  .description(
+    'score the third day ahead on an archive of DWD forecasts, beside the calendar and the last day',
+  )
+  .action((file: string) => {
+    const { scored, baselines, blend } = scoreArchive(
+      readDwdArchive(resolve(process.env.INIT_CWD ?? '', file)),
+    );
+    for (const line of [scored, baselines, blend]) console.log(JSON.stringify(line));
   });
 
 program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -7,7 +7,11 @@ const config: ExpoConfig = {
   scheme: 'asthma-diary',
   version,
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'org.asthmadiary.app', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'org.asthmadiary.app',
+    supportsTablet: true,
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+  },
   android: {
     package: 'org.asthmadiary.app',
     allowBackup: false,
@@ -18,8 +22,11 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.ACCESS_FINE_LOCATION',
     ],
   },
+  // Without an Expo project the app asks for no push token, and pollen alerts are local notifications.
+  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
   web: { output: 'single' },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -27,6 +34,15 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     'expo-notifications',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your rough location is used to show the pollen near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     './plugins/withoutIosBackup',
   ],
 };

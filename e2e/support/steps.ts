@@ -20,7 +20,10 @@ export async function onboard(page: Page, personalBest?: number): Promise<void> 
   await expect(heading(page, 'Your personal best')).toBeVisible();
   if (personalBest) await field(page, 'Personal best (L/min)').fill(String(personalBest));
   await tap(page, 'Continue');
-  await tap(page, 'Skip');
+  for (const step of [2, 3, 4]) {
+    await expect(text(page, `Step ${step} of 4`)).toBeVisible();
+    await tap(page, 'Skip');
+  }
   await expect(button(page, 'Add reading')).toBeVisible();
 }
 

@@ -12,10 +12,18 @@ import { sendFailure } from './http/failures';
 import { refuseForeignHosts } from './http/localOnly';
 import { type Log, loggerOptions } from './http/logging';
 import type { Services } from './http/route';
+import { pollenRoutes } from './pollen/routes';
 import { syncRoute } from './sync/route';
 import { addSecurityHeaders, isScreenRequest, serveWebApp } from './web/webApp';
 
-export const routes = [...signInRoutes, ...resetRoutes, ...accountRoutes, syncRoute, ...catalogRoutes];
+export const routes = [
+  ...signInRoutes,
+  ...resetRoutes,
+  ...accountRoutes,
+  syncRoute,
+  ...catalogRoutes,
+  ...pollenRoutes,
+];
 
 export async function buildApp(services: Services, { webFolder, log }: { webFolder?: string; log: Log }) {
   const { trustedProxies, publicUrl } = services.settings;

@@ -1,7 +1,9 @@
 /** Without PUBLIC_URL the server is in local mode: loopback only, and no outside host. docs/server.md lists all. */
+
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { outsideAddresses, pollenEnvironment, pollenSettings } from './pollen/settings';
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '::1'];
 
@@ -22,12 +24,14 @@ const environment = z
     MAIL_FROM: z.string().includes('@').optional(),
     TRUST_PROXY: z.coerce.number().int().min(1).max(5).optional(),
     STORAGE_MB_PER_USER: z.coerce.number().positive().default(500),
+    ...pollenEnvironment,
   })
   .superRefine((env, context) => {
     const demand = (name: string, message: string) =>
       context.addIssue({ code: 'custom', path: [name], message });
     if (!env.PUBLIC_URL) {
       if (!LOOPBACK.includes(env.HOST)) demand('HOST', 'must be a loopback address unless PUBLIC_URL is set');
+      for (const name of outsideAddresses(env)) demand(name, 'must be on loopback unless PUBLIC_URL is set');
       return;
     }
     if (!env.SMTP_URL) demand('SMTP_URL', 'is needed with PUBLIC_URL, to send reset mails');
@@ -58,6 +62,7 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     mailFrom: data.MAIL_FROM ?? 'asthma-diary@localhost',
     trustedProxies: data.PUBLIC_URL ? (data.TRUST_PROXY ?? 0) : 0,
     bytesPerUser: Math.round(data.STORAGE_MB_PER_USER * 1024 * 1024),
+    ...pollenSettings(data),
   };
 }
 

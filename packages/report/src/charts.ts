@@ -1,5 +1,6 @@
 import { drawChart, grainOf, type Panel } from '@asthma-diary/core/chart/chart';
 import { attackPanels, medicineChangePanels } from '@asthma-diary/core/chart/eventPanels';
+import { pollenPanels } from '@asthma-diary/core/chart/pollenPanel';
 import { readingPanel } from '@asthma-diary/core/chart/readingPanel';
 import { reliefPanel, symptomPanels } from '@asthma-diary/core/chart/symptomPanels';
 import { isReliefTaken } from '@asthma-diary/core/doses/dose';
@@ -63,6 +64,18 @@ export function writeCourse(sheet: Sheet, content: ReportContent, wording: Wordi
   ];
   sheet.paragraph(legend.filter(Boolean).join(' '), textStyles.small);
   sheet.y += 3;
+}
+
+export function writePollen(sheet: Sheet, content: ReportContent, wording: Wording): void {
+  const pollen = pollenPanels(content.pollen ?? [], 3.6);
+  if (pollen.length === 0) return;
+  const { t } = wording;
+  const readings = readingsOf(content.entries, 'pef');
+  const flow =
+    readings.length > 0 ? [readingPanel({ type: 'pef', readings, zones: content.context.zones }, 10)] : [];
+  const title = t(flow.length > 0 ? 'pollen.layer.withPeakFlow' : 'pollen.title');
+  writeChart(sheet, title, [...flow, ...pollen], content, wording);
+  sheet.paragraph(t('pollen.layer.legend'), textStyles.small);
 }
 
 export function writeOtherCharts(sheet: Sheet, content: ReportContent, wording: Wording): void {

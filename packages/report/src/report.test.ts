@@ -40,6 +40,12 @@ async function report(entries, { region = 'GB', fontsUsed = [], ...content } = {
   return readPdf(bytes);
 }
 
+test('pollen is laid under peak flow, for the groups that have data', async () => {
+  const { text } = await report([reading(0)], { pollen: [{ at: start, offset: 0, source: 'dwd', tree: 4 }] });
+  expect(text).toMatch(/Peak flow \(L\/min\) and pollen.*Tree pollen.*Deutscher Wetterdienst/s);
+  expect(text).not.toContain('Weed pollen');
+});
+
 test('scenario 15: of 730 readings each appears once, with no split row and no empty last page', async () => {
   const entries = Array.from({ length: 730 }, (_, index) =>
     reading(index, { note: `begin${index}x ${'word '.repeat(index % 23)}end${index}x` }),

@@ -5,7 +5,7 @@ import { diaryDays } from '@asthma-diary/core/history/days';
 import { describeMedicine } from '@asthma-diary/core/medicines/describe';
 import type { ReportContent } from '@asthma-diary/core/report/content';
 import type { Wording } from '@asthma-diary/core/wording/wording';
-import { writeCourse, writeOtherCharts } from './charts';
+import { writeCourse, writeOtherCharts, writePollen } from './charts';
 import { openDocument, type ReportOptions } from './document';
 import { writeEntryTable } from './entryTable';
 import { writeMedicineTable } from './medicineTable';
@@ -81,6 +81,7 @@ export async function makeReport(
   }
   await onProgress?.(0.1);
   writeOtherCharts(sheet, content, wording);
+  writePollen(sheet, content, wording);
   await writeEntryTable(sheet, content, wording, async (share) => onProgress?.(0.1 + share * 0.8));
   if (fonts.incomplete) sheet.paragraph(t('report.unprintable'), textStyles.small);
   writeMargins(sheet, content, wording);

@@ -10,6 +10,9 @@ CREATE TABLE person_records (
   "name" text,
   "birth_date" text,
   "height_cm" bigint,
+  "pollen_place" jsonb,
+  "allergens" jsonb,
+  "pollen_alerts" boolean,
   "questions" text,
   extra text,
   PRIMARY KEY (user_id, id)
@@ -269,6 +272,24 @@ CREATE TABLE dose_records (
 CREATE INDEX ON dose_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('dose_records');
 
+CREATE TABLE pollen_day_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "source" text,
+  "tree" bigint,
+  "grass" bigint,
+  "weed" bigint,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON pollen_day_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('pollen_day_records');
+
 -- Keeps the greater version of each record, and returns the new head.
 CREATE FUNCTION upsert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$
 BEGIN
@@ -280,10 +301,10 @@ BEGIN
         FROM jsonb_array_elements_text(upserts -> 'person') WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
-      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."questions", (r).extra FROM pushed WHERE held IS NULL
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM pushed WHERE held IS NULL
     ), changed AS (
-      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."questions", (r).extra FROM pushed WHERE (r).version > held
-      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "birth_date", "height_cm", "questions", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."birth_date", excluded."height_cm", excluded."questions", excluded.extra)
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "birth_date", "height_cm", "pollen_place", "allergens", "pollen_alerts", "questions", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."birth_date", excluded."height_cm", excluded."pollen_place", excluded."allergens", excluded."pollen_alerts", excluded."questions", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'personalBest' THEN
@@ -468,6 +489,20 @@ BEGIN
       ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "medicine_id", "purpose", "status", "amount", "due_date", "due_time", "slot_id", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."medicine_id", excluded."purpose", excluded."status", excluded."amount", excluded."due_date", excluded."due_time", excluded."slot_id", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
+  IF upserts ? 'pollenDay' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM pollen_day_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::pollen_day_records, n
+        FROM jsonb_array_elements_text(upserts -> 'pollenDay') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO pollen_day_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."source", (r)."tree", (r)."grass", (r)."weed", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO pollen_day_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."source", (r)."tree", (r)."grass", (r)."weed", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "source", "tree", "grass", "weed", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."source", excluded."tree", excluded."grass", excluded."weed", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
   RETURN head;
 END $$;
 
@@ -647,6 +682,18 @@ BEGIN
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM pollen_day_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'pollenDay' THEN
+    WITH gone AS (
+      DELETE FROM pollen_day_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM pollen_day_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'pollenDay', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
   RETURN head;
 END $$;
 
@@ -656,7 +703,7 @@ RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN (SELECT coalesce(string_agg(envelope, ','), '') FROM (
     SELECT concat('{"kind":"person', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, '"questions":' || to_json("questions")::text, substr(left(extra, -1), 2)), '}}')
+       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, '"pollenPlace":' || "pollen_place"::text, '"allergens":' || "allergens"::text, '"pollenAlerts":' || "pollen_alerts"::text, '"questions":' || to_json("questions")::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM person_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
     SELECT concat('{"kind":"personalBest', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
@@ -711,6 +758,10 @@ BEGIN
        concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"medicineId":"' || "medicine_id"::text || '"', '"purpose":"' || "purpose"::text || '"', '"status":"' || "status"::text || '"', '"amount":' || "amount"::text, '"dueDate":' || to_json("due_date")::text, '"dueTime":' || to_json("due_time")::text, '"slotId":"' || "slot_id"::text || '"', substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM dose_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
+    SELECT concat('{"kind":"pollenDay', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"source":"' || "source"::text || '"', '"tree":' || "tree"::text, '"grass":' || "grass"::text, '"weed":' || "weed"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM pollen_day_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
     SELECT concat('{"kind":"', kind, '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":null}')
      FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > seen AND position <= deletions_end ORDER BY position) AS found
   ) AS changes(envelope));
@@ -731,6 +782,7 @@ CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM medicine_reminder_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM measure_reminder_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM dose_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM pollen_day_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM deletions AS held WHERE user_id = me);
 
 CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
@@ -748,5 +800,6 @@ CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
   DELETE FROM medicine_reminder_records WHERE user_id = me;
   DELETE FROM measure_reminder_records WHERE user_id = me;
   DELETE FROM dose_records WHERE user_id = me;
+  DELETE FROM pollen_day_records WHERE user_id = me;
   DELETE FROM deletions WHERE user_id = me;
 END;

@@ -11,6 +11,7 @@ const LIMITS = {
   signInPerAccount: 100,
   confirmPassword: 10,
   resetMail: 3,
+  newPollenPlace: 30,
 };
 
 /** Counted in the database, so that it holds across instances. No refusal outlasts its window. */

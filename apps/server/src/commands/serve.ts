@@ -5,6 +5,7 @@ import { buildApp } from '../app';
 import { openDatabase } from '../db/openDatabase';
 import { serverFolder } from '../folders';
 import { createMailer } from '../mail/mailer';
+import { schedulePollenJob } from '../pollen/job';
 import { readSettings } from '../settings';
 
 async function serve({ apiOnly }: { apiOnly?: boolean }): Promise<void> {
@@ -18,7 +19,8 @@ async function serve({ apiOnly }: { apiOnly?: boolean }): Promise<void> {
       log: { level: publicUrl ? 'info' : 'warn' },
     },
   );
-  app.addHook('onClose', db.close);
+  const stopPollenJob = schedulePollenJob({ db, settings, log: app.log });
+  app.addHook('onClose', () => stopPollenJob().then(db.close));
 
   await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
     await app.close();

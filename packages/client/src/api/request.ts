@@ -11,7 +11,8 @@ export type Request = <E extends Endpoint>(
 ) => Promise<ReplyOf<E>>;
 
 /** Large bodies get longer, since they may be crossing a slow network. */
-const timeoutFor = (endpoint: Endpoint): number => (endpoint.maxBytes ? 90_000 : 15_000);
+const timeoutFor = (endpoint: Endpoint): number =>
+  endpoint.timeoutMs ?? (endpoint.maxBytes ? 90_000 : 15_000);
 
 export function createRequest(
   serverUrl: string,

@@ -16,6 +16,7 @@ import { addDays, type DateRange, type LocalDate } from '@asthma-diary/core/time
 import { todayAt } from '@asthma-diary/core/time/moment';
 import type { Wording } from '@asthma-diary/core/wording/wording';
 import { loadHistory, loadMedicines } from '../medicines/loadMedicines';
+import { pollenNotices } from '../pollen/localAlerts';
 import type { Reader } from '../store/reader';
 import type { Store } from '../store/store';
 import { measureAgainAt } from './measureAgain';
@@ -120,6 +121,7 @@ export async function loadPlan(store: Store, options: PlanOptions): Promise<Plan
     }
   }
 
+  notices.push(...(await pollenNotices(store, wording)));
   const testAt = await store.note<number>(TEST_NOTE);
   if (testAt) {
     notices.push({

@@ -10,6 +10,7 @@ import { todayAt } from '@asthma-diary/core/time/moment';
 import { loadEntries, loadEntryContext } from '../diary/entries';
 import { loadAttacks } from '../figures/loadFigures';
 import { loadAccounts } from '../medicines/loadMedicines';
+import { loadKeptDays } from '../pollen/keptDays';
 import type { Store } from '../store/store';
 
 export async function loadReport(
@@ -34,6 +35,7 @@ export async function loadReport(
     entries: await chosenIn(choice.range),
     entriesBefore: await chosenIn(periodBefore(choice.range)),
     attacks: choice.topics.includes('attacks') ? await loadAttacks(store, person.id, choice.range) : [],
+    pollen: choice.topics.includes('pollen') ? await loadKeptDays(store, person.id, choice.range) : [],
     madeOn: todayAt(store.now()),
   };
 }

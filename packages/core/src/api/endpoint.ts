@@ -11,6 +11,8 @@ export interface Endpoint {
   body?: z.ZodType;
   reply: z.ZodType;
   maxBytes?: number;
+  /** How long the client waits, if not as long as usual. */
+  timeoutMs?: number;
 }
 
 export type BodyOf<E extends Endpoint> = E extends { body: z.ZodType } ? z.infer<E['body']> : undefined;

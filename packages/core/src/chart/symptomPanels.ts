@@ -7,22 +7,24 @@ import { type Severity, type SymptomScale, symptomScales } from '../symptoms/sym
 import { describePeriod, grainOf, type Panel, type Period, type Plot } from './chart';
 import { box, circle, path, type Shape, segment } from './scene';
 
-function bars(
+export function bars(
   plot: Plot,
   caption: string,
-  periods: Period<Entry>[],
+  periods: Period<unknown>[],
   values: (number | undefined)[],
   highest: number,
+  /** Which values are estimates, drawn in grey. */
+  estimates: boolean[] = [],
 ): Shape[] {
   const { left, right, top, bottom, fontSize, wording } = plot;
   const ceiling = top + fontSize * 1.9;
-  const [drawn, dots]: [string[], string[]] = [[], []];
+  const [drawn, grey, dots]: [string[], string[], string[]] = [[], [], []];
   for (const [index, period] of periods.entries()) {
     const value = values[index];
     const half = Math.min(fontSize * 0.7, (period.right - period.left) * 0.38);
     const dot = Math.min(half, fontSize * 0.11);
     if (value)
-      drawn.push(
+      (estimates[index] ? grey : drawn).push(
         box(
           period.centre - half,
           bottom - ((bottom - ceiling) * value) / highest,
@@ -49,6 +51,7 @@ function bars(
     }),
     ...path([segment(left, bottom, right, bottom)], { stroke: 'divider', width: fontSize / 13 }),
     ...path(drawn, { fill: 'accent' }),
+    ...path(grey, { fill: 'border' }),
     ...path(dots, { fill: 'muted' }),
   ];
 }

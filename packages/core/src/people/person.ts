@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { placeSchema } from '../pollen/place';
+import { allergens } from '../pollen/scale';
 import { plainUnit } from '../readings/typedValue';
 import { nameSchema } from '../records/fields';
 import { type LocalDate, yearsBetween } from '../time/dates';
@@ -13,6 +15,9 @@ export const personSchema = z.object({
   name: nameSchema.optional(),
   birthDate: localDateSchema.optional(),
   heightCm: z.int().min(HEIGHT_CM.min).max(HEIGHT_CM.max).optional(),
+  pollenPlace: placeSchema.optional(),
+  allergens: z.array(z.enum(allergens)).max(allergens.length).optional(),
+  pollenAlerts: z.boolean().optional(),
   /** For the next visit. They stand on the PDF's first page. */
   questions: z.string().max(MAX_QUESTIONS_LENGTH).optional(),
 });

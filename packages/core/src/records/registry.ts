@@ -8,6 +8,7 @@ import { medicineSchema } from '../medicines/medicine';
 import { scheduleSchema } from '../medicines/schedule';
 import { personSchema } from '../people/person';
 import { actionPlanSchema } from '../plan/actionPlan';
+import { keptDaySchema } from '../pollen/keptDay';
 import { readingSchema } from '../readings/reading';
 import { personalBestSchema, zoneLimitsSchema } from '../readings/zones';
 import { measureReminderSchema, medicineReminderSchema } from '../reminders/reminder';
@@ -36,6 +37,7 @@ export const registry = {
   medicineReminder: { schema: medicineReminderSchema, parent: 'medicine' },
   measureReminder: { schema: measureReminderSchema },
   dose: { schema: doseSchema, parent: 'medicine' },
+  pollenDay: { schema: keptDaySchema },
 } satisfies Record<string, KindDefinition>;
 
 export type Kind = keyof typeof registry;

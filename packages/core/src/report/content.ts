@@ -5,10 +5,11 @@ import type { EntryContext } from '../history/describe';
 import type { Entry } from '../history/entry';
 import type { MedicineAccount } from '../medicines/adherence';
 import type { Person } from '../people/person';
+import type { KeptDay } from '../pollen/keptDay';
 import { readingTypes } from '../readings/measures';
 import { addDays, type DateRange, dayCount, type LocalDate, lastDays, yearsBetween } from '../time/dates';
 
-export const reportTopics = [...readingTypes, 'symptoms', 'medicines', 'attacks'] as const;
+export const reportTopics = [...readingTypes, 'symptoms', 'medicines', 'attacks', 'pollen'] as const;
 export type ReportTopic = (typeof reportTopics)[number];
 
 export interface ReportChoice {
@@ -26,6 +27,7 @@ export interface ReportContent extends ReportChoice {
   /** Empty if medicines were left out. */
   medicines: MedicineAccount[];
   attacks: Attack[];
+  pollen?: KeptDay[];
   madeOn: LocalDate;
   isSample?: boolean;
 }

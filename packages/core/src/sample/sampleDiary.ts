@@ -1,6 +1,7 @@
 import type { DiaryRecord } from '../records/registry';
 import { sampleMedicines } from './medicines';
 import { samplePlan } from './plan';
+import { SAMPLE_PLACE, samplePollen } from './pollen';
 import { sampleReadings } from './readings';
 import { createStory, type SampleOptions } from './story';
 import { sampleSymptoms } from './symptoms';
@@ -10,10 +11,20 @@ export function sampleDiary(options: SampleOptions): DiaryRecord[] {
   const story = createStory(options);
   const { personId } = story;
   const records: DiaryRecord[] = [
-    { kind: 'person', id: personId, personId, name: 'Alex Sample', birthDate: '1988-04-17', heightCm: 172 },
+    {
+      kind: 'person',
+      id: personId,
+      personId,
+      name: 'Alex Sample',
+      birthDate: '1988-04-17',
+      heightCm: 172,
+      pollenPlace: SAMPLE_PLACE,
+      allergens: ['birch', 'grass'],
+    },
     ...sampleReadings(story),
     ...sampleSymptoms(story),
     ...sampleMedicines(story),
+    ...samplePollen(story),
     ...samplePlan(story),
   ];
   return records.filter((record) => !('at' in record) || record.at <= options.now);

@@ -1,4 +1,5 @@
 /** All text that users read, one file a subject. Each file holds both languages, with the same keys. */
+
 import * as account from './messages/account';
 import * as attacks from './messages/attacks';
 import * as catalog from './messages/catalog';
@@ -8,6 +9,7 @@ import * as emergency from './messages/emergency';
 import * as medicines from './messages/medicines';
 import * as notice from './messages/notice';
 import * as plan from './messages/plan';
+import * as pollen from './messages/pollen';
 import * as readings from './messages/readings';
 import * as reminders from './messages/reminders';
 import * as report from './messages/report';
@@ -26,6 +28,7 @@ const subjects = {
   medicines,
   notice,
   plan,
+  pollen,
   readings,
   reminders,
   report,

@@ -4,6 +4,7 @@ import type { OpenedDiary } from '@asthma-diary/client/diary/openDiary';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { useMemo } from 'react';
+import { PollenService } from '../pollen/PollenService';
 import { ReminderResponses } from '../reminders/ReminderService';
 import { OnboardingScreen } from '../welcome/OnboardingScreen';
 import { DiaryFailed } from './DiaryFailed';
@@ -27,6 +28,7 @@ function PersonsDiary({ opened }: { opened: OpenedDiary }) {
     <DiaryContext value={diary}>
       <Stack screenOptions={{ headerShown: false }} />
       <ReminderResponses />
+      <PollenService />
     </DiaryContext>
   );
 }

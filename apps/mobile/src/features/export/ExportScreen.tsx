@@ -68,9 +68,10 @@ export function ExportScreen() {
     symptoms: t('symptoms.title'),
     medicines: t('report.medicines'),
     attacks: t('attacks.title'),
+    pollen: t('pollen.title'),
   };
   const nameOf = (topic: ReportTopic) =>
-    topic === 'symptoms' || topic === 'medicines' || topic === 'attacks'
+    topic === 'symptoms' || topic === 'medicines' || topic === 'attacks' || topic === 'pollen'
       ? names[topic]
       : t(`readings.type.${topic}`);
   const { questions } = useDiary().person;

@@ -17,6 +17,7 @@ import { EmergencyLink } from '../emergency/EmergencyLink';
 import { EntryRow } from '../history/EntryRow';
 import { EarlyNoticeCard } from '../notice/EarlyNoticeCard';
 import { YellowCard } from '../plan/YellowCard';
+import { PollenCard } from '../pollen/PollenCard';
 import { NoSymptomsButton } from '../symptoms/NoSymptomsButton';
 import { SyncLine } from '../sync/SyncStatus';
 import { NextUp } from './NextUp';
@@ -70,6 +71,7 @@ export function HomeScreen() {
             <Actions today={today} />
             {today.noticeFacts && <EarlyNoticeCard facts={today.noticeFacts} />}
             <NextUp />
+            <PollenCard />
             <TodaysEntries today={today} />
             <AccountOffer occasional />
             <StorageNotice dismissible />

@@ -20,6 +20,7 @@ import { useAccount } from '../account/useAccount';
 import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
 import { useDiary } from '../diary/useDiary';
 import { useEraseDiary } from '../diary/useEraseDiary';
+import { PollenSettings } from '../pollen/PollenSettings';
 import { useZones } from '../zones/useZones';
 import { DisplaySettings } from './DisplaySettings';
 
@@ -69,6 +70,7 @@ export function SettingsScreen() {
         </RowGroup>
         <StorageNotice />
       </Section>
+      <PollenSettings />
       <Section title={t('settings.sections.display')}>
         <DisplaySettings />
       </Section>

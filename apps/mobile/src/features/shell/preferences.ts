@@ -13,6 +13,7 @@ interface Preferences {
   /** Unset: by the system's region. */
   weightUnit?: WeightUnit;
   disclaimerAcceptedAt?: number;
+  showPollen?: boolean;
   storageWarningSeen?: boolean;
   /** Off unless chosen: notifications show on the lock screen. */
   nameMedicines?: boolean;

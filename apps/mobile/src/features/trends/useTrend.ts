@@ -1,9 +1,11 @@
 import { loadEntryContext } from '@asthma-diary/client/diary/entries';
 import { loadAttacks } from '@asthma-diary/client/figures/loadFigures';
+import { loadKeptDays } from '@asthma-diary/client/pollen/keptDays';
 import type { Attack } from '@asthma-diary/core/attacks/attack';
 import { isSymptomOrRelief } from '@asthma-diary/core/chart/symptomPanels';
 import type { EntryContext } from '@asthma-diary/core/history/describe';
 import type { Entry } from '@asthma-diary/core/history/entry';
+import type { KeptDay } from '@asthma-diary/core/pollen/keptDay';
 import type { ReadingType } from '@asthma-diary/core/readings/measures';
 import type { DateRange } from '@asthma-diary/core/time/dates';
 import { wallTimeOf } from '@asthma-diary/core/time/moment';
@@ -17,6 +19,7 @@ export interface Trend {
   /** Oldest first. */
   entries: Entry[];
   context: EntryContext;
+  pollen: KeptDay[];
   attacks: Attack[];
 }
 
@@ -37,6 +40,7 @@ export const useTrend = (subject: Subject, range: DateRange) =>
       range,
       entries,
       context: await loadEntryContext(store, personId),
+      pollen: await loadKeptDays(store, personId, range),
       attacks: await loadAttacks(store, personId, range),
     };
   });

@@ -2,9 +2,10 @@ import { beginDiary } from '@asthma-diary/client/diary/beginDiary';
 import type { Store } from '@asthma-diary/client/store/store';
 import { useState } from 'react';
 import { useAction } from '@/ui/useAction';
+import { AllergensStep, PlaceStep } from '../pollen/pollenSteps';
 import { type Answers, BestStep, HeightStep } from './onboardingSteps';
 
-const steps = [BestStep, HeightStep];
+const steps = [BestStep, HeightStep, PlaceStep, AllergensStep];
 
 /** A few questions, each of which can be skipped. The diary begins after the last. */
 export function OnboardingScreen({ store, personId }: { store: Store; personId?: string }) {

@@ -22,14 +22,14 @@ interface FrameProps<Values extends FieldValues> extends StepProps {
   title: string;
   body: string;
   form: UseFormReturn<Values>;
-  answerOf(values: Values): Answers;
+  answerOf(values: Values): Answers | Promise<Answers>;
   children: ReactNode;
 }
 
 export function StepFrame<Values extends FieldValues>(props: FrameProps<Values>) {
   const { position, onAnswer, title, body, form, answerOf, children } = props;
   const { t } = useWording();
-  const submit = form.handleSubmit((values) => onAnswer(answerOf(values)));
+  const submit = form.handleSubmit(async (values) => onAnswer(await answerOf(values)));
   return (
     <Screen
       top

@@ -1,0 +1,1 @@
+export { AllergensScreen as default } from '@/features/pollen/AllergensScreen';

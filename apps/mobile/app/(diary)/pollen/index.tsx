@@ -1,0 +1,1 @@
+export { PollenScreen as default } from '@/features/pollen/PollenScreen';
