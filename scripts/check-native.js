@@ -9,13 +9,18 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   'ACCESS_NETWORK_STATE', // to sync on reconnecting
   'ACCESS_COARSE_LOCATION', // pollen
+  'CAMERA', // to photograph a document
   'POST_NOTIFICATIONS',
   'SCHEDULE_EXACT_ALARM', // reminders on the minute
   'VIBRATE',
   'RECEIVE_BOOT_COMPLETED', // reminders outlive a restart
 ].map((name) => `android.permission.${name}`);
 /** @type {string[]} */
-const IOS_USAGE_TEXTS = ['NSLocationWhenInUseUsageDescription'];
+const IOS_USAGE_TEXTS = [
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+];
 /** Asked for by the development client, whose build phase removes it from release builds. */
 const IOS_DEVELOPMENT_ONLY = ['NSLocalNetworkUsageDescription'];
 

@@ -43,6 +43,14 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'To photograph a document for your diary.',
+        photosPermission: 'To add a photo of a document to your diary.',
+        microphonePermission: false,
+      },
+    ],
     './plugins/withoutIosBackup',
   ],
 };

@@ -1,11 +1,15 @@
 /** A real client in Node: the app's own session code, on SQLite files, over a network that can fail. */
-import { randomUUID } from 'node:crypto';
+
+import { createHash, randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createAccounts } from '@asthma-diary/client/account/accounts';
 import { createRequest } from '@asthma-diary/client/api/request';
 import { createDiaries, type Platform } from '@asthma-diary/client/diary/openDiary';
+import { createFileServer } from '@asthma-diary/client/files/fileServer';
 import { connectSqlite } from '@asthma-diary/client/testing/sqlite';
+
+export const checksum = async (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 export type Network = 'fine' | 'offline' | 'losesReplies' | 'repeats' | 'captivePortal';
 
@@ -19,7 +23,7 @@ export function createDevice(serverUrl: string, folder: string) {
     if (network === 'captivePortal') return new Response('{"error":"login"}', { status: 401 });
     const deliver = async () => {
       const response = await fetch(url, { ...init, headers: { ...init.headers, connection: 'close' } });
-      return new Response(await response.text(), response);
+      return new Response(await response.arrayBuffer(), response);
     };
     if (network === 'repeats') await deliver();
     const response = await deliver();
@@ -44,6 +48,14 @@ export function createDevice(serverUrl: string, folder: string) {
       },
     },
     request: createRequest(serverUrl, send),
+    fileServer: createFileServer(
+      serverUrl,
+      async ({ url, headers, body }) => {
+        const response = await send(url, { method: 'POST', headers, body });
+        return { status: response.status, bytes: new Uint8Array(await response.arrayBuffer()) };
+      },
+      checksum,
+    ),
     surroundings: () => ({ now: () => Date.now() + device.clockError, newId: randomUUID, installationId }),
     random: () => 1,
   };
@@ -63,6 +75,7 @@ export function createDevice(serverUrl: string, folder: string) {
     },
     async quit() {
       device.diary?.sync?.stop();
+      device.diary?.files?.stop();
       await device.diary?.sync?.syncNow();
       await device.diary?.store.close();
     },

@@ -20,6 +20,7 @@ export async function startServer(env: Record<string, string> = {}) {
   }
   return {
     end,
+    pid: server.pid,
     url: await addressPrintedBy(server),
     dataDir,
     async stop() {

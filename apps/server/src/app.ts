@@ -7,6 +7,8 @@ import { finishDeletions } from './accounts/deletion';
 import { resetRoutes } from './accounts/resetRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { catalogRoutes } from './catalog/catalog';
+import { keepSweeping } from './files/checks';
+import { fileRoutes } from './files/fileRoutes';
 import { addApi } from './http/api';
 import { sendFailure } from './http/failures';
 import { refuseForeignHosts } from './http/localOnly';
@@ -20,6 +22,7 @@ export const routes = [
   ...signInRoutes,
   ...resetRoutes,
   ...accountRoutes,
+  ...fileRoutes,
   syncRoute,
   ...catalogRoutes,
   ...pollenRoutes,
@@ -33,7 +36,9 @@ export async function buildApp(services: Services, { webFolder, log }: { webFold
     logger: loggerOptions(log),
     trustProxy: trustedProxies > 0 && ((_address, hop) => hop < trustedProxies),
     bodyLimit: 16 * 1024,
-    requestTimeout: 120_000,
+    // 20 MB take this long at 190 kbit/s. A connection that stands still is closed sooner.
+    requestTimeout: 900_000,
+    connectionTimeout: 120_000,
     frameworkErrors: sendFailure,
   });
   app.setErrorHandler(sendFailure).removeContentTypeParser('text/plain');
@@ -47,6 +52,7 @@ export async function buildApp(services: Services, { webFolder, log }: { webFold
     zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize },
     globalDecompression: false,
   });
+  keepSweeping(app, services);
   await addApi(app, routes, services);
   if (webFolder) await serveWebApp(app, webFolder);
   app.setNotFoundHandler((request, reply) => {

@@ -3,6 +3,7 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { fileEnvironment, missingForS3, s3SettingsOf } from './files/settings';
 import { outsideAddresses, pollenEnvironment, pollenSettings } from './pollen/settings';
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '::1'];
@@ -25,10 +26,12 @@ const environment = z
     TRUST_PROXY: z.coerce.number().int().min(1).max(5).optional(),
     STORAGE_MB_PER_USER: z.coerce.number().positive().default(500),
     ...pollenEnvironment,
+    ...fileEnvironment.shape,
   })
   .superRefine((env, context) => {
     const demand = (name: string, message: string) =>
       context.addIssue({ code: 'custom', path: [name], message });
+    for (const name of missingForS3(env)) demand(name, 'is needed to keep files in S3');
     if (!env.PUBLIC_URL) {
       if (!LOOPBACK.includes(env.HOST)) demand('HOST', 'must be a loopback address unless PUBLIC_URL is set');
       for (const name of outsideAddresses(env)) demand(name, 'must be on loopback unless PUBLIC_URL is set');
@@ -61,6 +64,8 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? 'asthma-diary@localhost',
     trustedProxies: data.PUBLIC_URL ? (data.TRUST_PROXY ?? 0) : 0,
+    fileKey: data.FILE_KEY,
+    s3: s3SettingsOf(data),
     bytesPerUser: Math.round(data.STORAGE_MB_PER_USER * 1024 * 1024),
     ...pollenSettings(data),
   };

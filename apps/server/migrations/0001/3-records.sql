@@ -290,6 +290,26 @@ CREATE TABLE pollen_day_records (
 CREATE INDEX ON pollen_day_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('pollen_day_records');
 
+CREATE TABLE document_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "category" text,
+  "title" text,
+  "mime" text,
+  "size_bytes" bigint,
+  "sha256" text,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON document_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('document_records');
+
 -- Keeps the greater version of each record, and returns the new head.
 CREATE FUNCTION upsert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$
 BEGIN
@@ -503,6 +523,20 @@ BEGIN
       ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "source", "tree", "grass", "weed", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."source", excluded."tree", excluded."grass", excluded."weed", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
+  IF upserts ? 'document' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM document_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::document_records, n
+        FROM jsonb_array_elements_text(upserts -> 'document') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO document_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."category", (r)."title", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO document_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."category", (r)."title", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "category", "title", "mime", "size_bytes", "sha256", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."category", excluded."title", excluded."mime", excluded."size_bytes", excluded."sha256", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
   RETURN head;
 END $$;
 
@@ -694,6 +728,18 @@ BEGIN
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM document_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'document' THEN
+    WITH gone AS (
+      DELETE FROM document_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM document_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'document', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
   RETURN head;
 END $$;
 
@@ -762,6 +808,10 @@ BEGIN
        concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"source":"' || "source"::text || '"', '"tree":' || "tree"::text, '"grass":' || "grass"::text, '"weed":' || "weed"::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM pollen_day_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
+    SELECT concat('{"kind":"document', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"category":"' || "category"::text || '"', '"title":' || to_json("title")::text, '"mime":"' || "mime"::text || '"', '"sizeBytes":' || "size_bytes"::text, '"sha256":' || to_json("sha256")::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM document_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
     SELECT concat('{"kind":"', kind, '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":null}')
      FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > seen AND position <= deletions_end ORDER BY position) AS found
   ) AS changes(envelope));
@@ -783,6 +833,7 @@ CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM measure_reminder_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM dose_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM pollen_day_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM document_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM deletions AS held WHERE user_id = me);
 
 CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
@@ -801,5 +852,6 @@ CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
   DELETE FROM measure_reminder_records WHERE user_id = me;
   DELETE FROM dose_records WHERE user_id = me;
   DELETE FROM pollen_day_records WHERE user_id = me;
+  DELETE FROM document_records WHERE user_id = me;
   DELETE FROM deletions WHERE user_id = me;
 END;

@@ -39,9 +39,9 @@ export const accountRoutes = [
     return {};
   }),
 
-  route(accountsApi.deleteAccount, async ({ body, caller, db, settings }) => {
+  route(accountsApi.deleteAccount, async ({ body, caller, db, settings, files }) => {
     await confirmPassword(db, caller.userId, body.password);
-    await deleteAccount({ db, settings }, caller.userId);
+    await deleteAccount({ db, settings, files }, caller.userId);
     return {};
   }),
 ];

@@ -10,20 +10,25 @@ import { flushPath } from '../db/flush';
 import type { Services } from '../http/route';
 import { digestOf } from './tokens';
 
-type Storage = Pick<Services, 'db' | 'settings'>;
+type Storage = Pick<Services, 'db' | 'settings' | 'files'>;
 
-const ledgerOf = ({ settings }: Storage): string => join(settings.dataDir, 'deleted-accounts');
+const ledgerOf = ({ settings }: Pick<Services, 'settings'>): string =>
+  join(settings.dataDir, 'deleted-accounts');
 
-export const wasDeleted = (storage: Storage, userId: string): boolean =>
+export const wasDeleted = (storage: Pick<Services, 'db' | 'settings'>, userId: string): boolean =>
   existsSync(join(ledgerOf(storage), digestOf(userId)));
 
-async function removeRows({ db }: Storage, userId: string): Promise<void> {
+async function removeRows({ db, files }: Storage, userId: string): Promise<void> {
+  // While the account's row stands, a start after a crash comes back here.
+  await files.storage.removeAll(userId);
   await withUser(db, userId, async (query) => {
     // This takes the user's head along, and so waits for a push that is under way.
     await query('DELETE FROM accounts');
     await query('CALL delete_records($1)', [userId]);
   });
   await db.flush();
+  // An upload may have ended in between.
+  await files.storage.removeAll(userId);
 }
 
 export async function deleteAccount(storage: Storage, userId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { buildApp } from '../app';
 import { openDatabase } from '../db/openDatabase';
+import { openFiles } from '../files/openFiles';
 import { serverFolder } from '../folders';
 import { createMailer } from '../mail/mailer';
 import { schedulePollenJob } from '../pollen/job';
@@ -11,9 +12,10 @@ import { readSettings } from '../settings';
 async function serve({ apiOnly }: { apiOnly?: boolean }): Promise<void> {
   const settings = readSettings(process.env);
   const { host, port, publicUrl } = settings;
+  const files = await openFiles(settings);
   const db = await openDatabase(settings);
   const app = await buildApp(
-    { settings, db, sendMail: createMailer(settings) },
+    { settings, db, files, sendMail: createMailer(settings) },
     {
       webFolder: apiOnly ? undefined : fileURLToPath(new URL('web', serverFolder)),
       log: { level: publicUrl ? 'info' : 'warn' },

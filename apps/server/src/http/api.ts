@@ -1,11 +1,12 @@
 import { ApiError, errorReplySchema } from '@asthma-diary/core/api/errors';
+import { UPLOAD_TYPE } from '@asthma-diary/core/api/files';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { version } from '../../../../package.json';
 import { authenticate } from '../accounts/signIns';
-import { type Caller, JsonText, type Route, type Services } from './route';
+import { type Caller, FileStream, JsonText, type Route, type Services } from './route';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -21,6 +22,8 @@ export async function addApi(app: FastifyInstance, routes: Route[], services: Se
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
     .decorateRequest('caller');
+  // An upload is left unread, for its route to stream.
+  app.addContentTypeParser(UPLOAD_TYPE, (_request, _body, done) => done(null));
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {
     transform: jsonSchemaTransform,
@@ -62,6 +65,11 @@ export async function addApi(app: FastifyInstance, routes: Route[], services: Se
       },
       async handler(request, reply) {
         const result = await handle({ ...services, body: request.body, caller: request.caller, request });
+        if (result instanceof FileStream) {
+          const { mime, sizeBytes } = result.facts;
+          reply.type(mime).headers({ 'content-length': sizeBytes, 'content-disposition': 'attachment' });
+          return result.bytes;
+        }
         if (!(result instanceof JsonText)) return result;
         reply.type('application/json; charset=utf-8');
         return result.text;

@@ -1,6 +1,9 @@
+import type { Readable } from 'node:stream';
 import type { BodyOf, Endpoint, ReplyOf } from '@asthma-diary/core/api/endpoint';
+import type { FileFacts } from '@asthma-diary/core/files/file';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../db/database';
+import type { Files } from '../files/openFiles';
 import type { SendMail } from '../mail/mailer';
 import type { Settings } from '../settings';
 
@@ -8,6 +11,7 @@ export interface Services {
   settings: Settings;
   db: Database;
   sendMail: SendMail;
+  files: Files;
 }
 
 export interface Caller {
@@ -18,6 +22,14 @@ export interface Caller {
 /** A reply that is JSON already, and is sent as it is. */
 export class JsonText {
   constructor(readonly text: string) {}
+}
+
+/** A reply that is a file. */
+export class FileStream {
+  constructor(
+    readonly bytes: Readable,
+    readonly facts: FileFacts,
+  ) {}
 }
 
 interface Call<E extends Endpoint> extends Services {
@@ -36,7 +48,7 @@ export interface Route {
 /** The handler is reached only with a valid body and, if the endpoint asks for one, a valid token. */
 export const route = <E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>) => Promise<ReplyOf<E> | JsonText>,
+  handle: (call: Call<E>) => Promise<ReplyOf<E> | JsonText | FileStream>,
 ): Route => ({
   endpoint,
   handle: handle as Route['handle'],

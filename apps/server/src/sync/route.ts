@@ -1,5 +1,6 @@
 import { ApiError } from '@asthma-diary/core/api/errors';
 import { SYNC_PROTOCOL, syncApi } from '@asthma-diary/core/api/sync';
+import { runDueChecks } from '../files/checks';
 import { JsonText, route } from '../http/route';
 import { preparePush } from './push';
 
@@ -15,7 +16,7 @@ interface Outcome {
 
 export const syncRoute = route(
   syncApi,
-  async ({ body: { protocol, cursor, records }, caller, db, settings }) => {
+  async ({ body: { protocol, cursor, records }, caller, db, settings, files, request }) => {
     if (protocol !== SYNC_PROTOCOL)
       throw new ApiError('unsupportedProtocol', `This server speaks sync protocol ${SYNC_PROTOCOL}.`);
     const { refused, liveIndexes, upserts, removals, longest } = preparePush(records);
@@ -38,6 +39,11 @@ export const syncRoute = route(
       throw new ApiError('tokenExpired', 'This sign-in has ended.');
     if (!outcome.recognised) return { outcome: 'startOver' as const };
 
+    // If the storage is down, the entries are stored all the same, and a later sweep removes the files.
+    if (removals)
+      await runDueChecks({ db, files }, caller.userId).catch((err) =>
+        request.log.error({ err }, 'removing files failed'),
+      );
     if (outcome.storage_full)
       refused.push(...liveIndexes.map((index) => ({ index, reason: 'storageFull' as const })));
     const next = { position: outcome.reached, commit: outcome.head, token: outcome.head_token };

@@ -1,4 +1,5 @@
 /** The real server on a loopback port, in this process. */
+
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -8,6 +9,7 @@ import { buildApp } from '../app';
 import { databaseOn } from '../db/embedded';
 import { migrate } from '../db/migrate';
 import { connectPostgres } from '../db/postgres';
+import { openFiles } from '../files/openFiles';
 import { createMailer } from '../mail/mailer';
 import { readSettings } from '../settings';
 
@@ -38,10 +40,11 @@ export async function startTestServer(engine: string, env = {}) {
   const db = await emptyDatabase(engine);
   await migrate(db);
   const settings = readSettings({ DATA_DIR: scratchFolder(), ...env });
+  const files = await openFiles(settings);
   const log: string[] = [];
   const build = () =>
     buildApp(
-      { db, settings, sendMail: createMailer(settings) },
+      { db, settings, files, sendMail: createMailer(settings) },
       { log: { level: 'info', stream: { write: (line) => log.push(line) } } },
     );
   let app = await build();
@@ -84,6 +87,7 @@ export async function startTestServer(engine: string, env = {}) {
   return {
     url,
     db,
+    files,
     log,
     tables,
     call,

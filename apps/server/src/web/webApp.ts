@@ -14,6 +14,8 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
         // React Native for Web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
+        // A picked file is read through its blob address.
+        connectSrc: ["'self'", 'blob:'],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'none'"],

@@ -1,6 +1,8 @@
 /** Entering and leaving an account. Each step leaves the device with a whole diary, wherever it is cut short. */
+
 import { accountsApi, CONSENT_VERSION, type Session } from '@asthma-diary/core/api/accounts';
 import { type Diaries, nameOf, type OpenedDiary, type Platform } from '../diary/openDiary';
+import { countUnsentFiles } from '../files/localFiles';
 import { syncFully } from '../sync/exchange';
 import { countOutbox } from '../sync/outbox';
 import { moveDiary } from './moveDiary';
@@ -76,9 +78,9 @@ export function createAccounts(diaries: Diaries, { request, databases }: Platfor
     async signOut(diary: OpenedDiary, confirm: (unsent: number) => Promise<boolean>): Promise<void> {
       const notOnServer = async () => {
         const { unsent, refused } = await countOutbox(diary.store);
-        return unsent + refused;
+        return unsent + refused + (await countUnsentFiles(diary.store));
       };
-      await Promise.race([diary.sync?.syncNow(), new Promise((waited) => setTimeout(waited, LAST_SYNC_MS))]);
+      await Promise.race([diary.files?.sendNow(), new Promise((waited) => setTimeout(waited, LAST_SYNC_MS))]);
       if (!(await confirm(await notOnServer()))) return;
       await diaries.leave({ erase: !diary.auth.signIn()?.ended && (await notOnServer()) === 0 });
       // Offline, the server's half of the sign-in stays until it expires or is ended from another device.

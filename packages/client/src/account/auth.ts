@@ -20,13 +20,18 @@ export interface Auth {
   /** Announces new tokens and the end of the sign-in. The new tokens are used only once the listener is done. */
   onChange(listener: (signIn: SignIn) => Promise<void>): void;
   call: Call;
+  /** For a request that is not JSON. It is sent again after a refresh. */
+  withToken<T>(send: (accessToken: string) => Promise<T>): Promise<T>;
 }
+
+const refuse = () => Promise.reject(new ApiError('signedOut', 'There is no account.'));
 
 /** The no-account mode: no token, and nothing ever leaves the device. */
 export const localAuth: Auth = {
   signIn: () => undefined,
   onChange() {},
-  call: () => Promise.reject(new ApiError('signedOut', 'There is no account.')),
+  call: refuse,
+  withToken: refuse,
 };
 
 const codeOf = (error: unknown) => (error instanceof ApiError ? error.code : undefined);
@@ -58,10 +63,10 @@ export function serverAuth(initial: SignIn, request: Request): Auth {
     }
   }
 
-  const call: Call = async (endpoint, body) => {
+  const withToken: Auth['withToken'] = async (send) => {
     const { tokens, ended } = signIn;
     try {
-      if (!ended) return await request(endpoint, body, tokens.accessToken);
+      if (!ended) return await send(tokens.accessToken);
     } catch (error) {
       if (codeOf(error) !== 'tokenExpired') throw error;
     }
@@ -69,12 +74,14 @@ export function serverAuth(initial: SignIn, request: Request): Auth {
     if (signIn.tokens === tokens) refreshing ??= refresh();
     await refreshing;
     try {
-      return await request(endpoint, body, signIn.tokens.accessToken);
+      return await send(signIn.tokens.accessToken);
     } catch (error) {
       if (codeOf(error) === 'tokenExpired') await change({ ...signIn, ended: 'signedOut' });
       throw error;
     }
   };
 
-  return { signIn: () => signIn, onChange: (listener) => void listeners.push(listener), call };
+  const call: Call = (endpoint, body) => withToken((accessToken) => request(endpoint, body, accessToken));
+
+  return { signIn: () => signIn, onChange: (listener) => void listeners.push(listener), call, withToken };
 }

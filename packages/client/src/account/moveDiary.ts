@@ -1,4 +1,5 @@
 import type { Envelope } from '@asthma-diary/core/records/envelope';
+import { copyFiles } from '../files/localFiles';
 import { keepWinners, selectEnvelopes } from '../store/envelopes';
 import type { Store } from '../store/store';
 import { CURSOR_NOTE } from '../sync/exchange';
@@ -20,6 +21,7 @@ export async function moveDiary(source: Store, target: Store, personId: string):
   await target.transact(async (transaction) => {
     const moved = records.map((record): Envelope => ({ ...record, personId: renamed(record.personId) }));
     await transaction.put(await keepWinners(transaction.sql, moved), { dirty: true });
+    await copyFiles(source, transaction);
     const own = await transaction.get('person', personId);
     await transaction.save([{ ...person, ...own, id: personId, personId }]);
     for (const { key, value } of notes) await transaction.setNote(renamed(key), JSON.parse(value));

@@ -14,6 +14,13 @@ export type Request = <E extends Endpoint>(
 const timeoutFor = (endpoint: Endpoint): number =>
   endpoint.timeoutMs ?? (endpoint.maxBytes ? 90_000 : 15_000);
 
+export function failureOf(json: unknown, retryAfterSeconds?: number): Error {
+  const refusal = errorReplySchema.safeParse(json).data;
+  return refusal
+    ? new ApiError(refusal.error, refusal.message, retryAfterSeconds)
+    : new Unreachable('The answer was not the server’s');
+}
+
 export function createRequest(
   serverUrl: string,
   send: (url: string, init: RequestInit) => Promise<Response>,
@@ -43,12 +50,6 @@ export function createRequest(
     const { response, json } = await exchange(endpoint, body, accessToken);
     const reply = response.ok ? endpoint.reply.safeParse(json) : undefined;
     if (reply?.success) return reply.data as ReplyOf<E>;
-    const refusal = errorReplySchema.safeParse(json).data;
-    if (!refusal) throw new Unreachable('The answer was not the server’s');
-    throw new ApiError(
-      refusal.error,
-      refusal.message,
-      Number(response.headers.get('retry-after')) || undefined,
-    );
+    throw failureOf(json, Number(response.headers.get('retry-after')) || undefined);
   };
 }

@@ -2,11 +2,15 @@
  * Which diary is open, and as whom. The no-account diary, the sample and each account have a database of
  * their own, so nothing can reach another's account. One that fails to open never looks empty.
  */
+
 import { sampleDiary } from '@asthma-diary/core/sample/sampleDiary';
 import type { SampleOptions } from '@asthma-diary/core/sample/story';
 import { createStore } from 'zustand/vanilla';
 import { type Auth, localAuth, type SignIn, serverAuth } from '../account/auth';
 import type { Request } from '../api/request';
+import { type FileQueue, startFileQueue } from '../files/fileQueue';
+import type { FileServer } from '../files/fileServer';
+import { addSampleFiles } from '../files/sampleFiles';
 import type { SqlConnection } from '../store/database';
 import { openStore, type Store, type Surroundings } from '../store/store';
 import { type AutoSync, startAutoSync } from '../sync/autoSync';
@@ -27,6 +31,7 @@ export interface Platform {
   databases: Databases;
   vault: Vault;
   request: Request;
+  fileServer: FileServer;
   surroundings(): Surroundings;
   random(): number;
 }
@@ -40,6 +45,7 @@ export interface OpenedDiary {
   auth: Auth;
   signIn?: SignIn;
   sync?: AutoSync;
+  files?: FileQueue;
 }
 
 export type DiaryState =
@@ -50,7 +56,7 @@ export type DiaryState =
 export const nameOf = (owner: Owner): string =>
   typeof owner === 'string' ? owner : `account-${owner.accountId}`;
 
-export function createDiaries({ databases, vault, request, surroundings, random }: Platform) {
+export function createDiaries({ databases, vault, request, fileServer, surroundings, random }: Platform) {
   const state = createStore<DiaryState>(() => ({ status: 'closed' }));
   const remember = (owner: Owner | null) => vault.write(JSON.stringify(owner));
   const connect = async (owner: Owner) => openStore(await databases.connect(nameOf(owner)), surroundings());
@@ -63,6 +69,7 @@ export function createDiaries({ databases, vault, request, surroundings, random 
   async function replace(next: DiaryState): Promise<void> {
     const previous = opened();
     previous?.sync?.stop();
+    previous?.files?.stop();
     state.setState(next, true);
     if (previous?.store !== opened()?.store) await previous?.store.close();
   }
@@ -92,13 +99,15 @@ export function createDiaries({ databases, vault, request, surroundings, random 
       await remember(changed);
       if (opened()?.auth === auth) state.setState({ signIn: changed });
     });
+    const sync = signIn && startAutoSync(store, auth, random);
     await replace({
       status: 'open',
       name: nameOf(owner),
       store,
       auth,
       signIn,
-      sync: signIn && startAutoSync(store, auth, random),
+      sync,
+      files: sync && startFileQueue(store, auth, sync, fileServer),
     });
   }
 
@@ -123,7 +132,10 @@ export function createDiaries({ databases, vault, request, surroundings, random 
     /** Made anew each time, so that it ends today. */
     async openSample(options: Omit<SampleOptions, 'now'>): Promise<void> {
       await databases.erase('sample');
-      await open('sample', (store) => store.save(sampleDiary({ ...options, now: store.now() })));
+      await open('sample', async (store) => {
+        await store.save(sampleDiary({ ...options, now: store.now() }));
+        await addSampleFiles(store, options.language);
+      });
     },
 
     /** Opens what was open last. It needs no network. */

@@ -1,6 +1,6 @@
 /** One SQLite connection behind one queue: no statement ever runs inside someone else's transaction. */
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** The port that each platform fills. */
 export interface SqlConnection {

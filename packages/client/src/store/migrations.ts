@@ -18,6 +18,12 @@ const migrations = [
    CREATE INDEX records_outbox ON records (dirty, refusal) WHERE dirty = 1;
    CREATE INDEX records_by_due_date ON records (parent_id, kind, body ->> 'dueDate') WHERE body ->> 'dueDate' IS NOT NULL;
    CREATE TABLE notes (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+   CREATE TABLE files (id TEXT PRIMARY KEY, upload TEXT NOT NULL);
+   CREATE TABLE file_parts (id TEXT NOT NULL, start INTEGER NOT NULL, bytes BLOB NOT NULL, PRIMARY KEY (id, start));
+   CREATE TRIGGER remove_file AFTER INSERT ON records WHEN new.body IS NULL BEGIN
+     DELETE FROM files WHERE id = new.id;
+     DELETE FROM file_parts WHERE id = new.id;
+   END;
 
    -- What a record's children before an instant add up to. Any write to them, or to the record, drops it.
    CREATE TABLE checkpoints (parent_id TEXT PRIMARY KEY, at INTEGER NOT NULL, state TEXT NOT NULL);

@@ -16,6 +16,8 @@ export interface Transaction extends Reader {
   /** For sync and backup, which bring their own versions. */
   put(envelopes: Envelope[], options: { dirty: boolean }): Promise<void>;
   sql: Sql;
+  /** Tells the store's listeners of a change made through `sql`. */
+  announce(name: string): void;
 }
 
 export class DeletedRecordError extends Error {
@@ -46,6 +48,7 @@ export function transactionOn(
     ...readerOn(sql),
     sql,
     put,
+    announce: (name) => void changed.add(name),
 
     async save(records) {
       const stored = await envelopesById(

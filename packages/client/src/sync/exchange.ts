@@ -18,6 +18,7 @@ async function exchange(store: Store, call: Call): Promise<{ more: boolean; down
     const { sql } = transaction;
     if (reply.outcome === 'startOver') {
       await sql('UPDATE records SET dirty = 1, refusal = NULL', []);
+      await sql(`UPDATE files SET upload = 'waiting'`, []);
       await transaction.setNote(CURSOR_NOTE, undefined);
       return { more: true };
     }

@@ -20,6 +20,7 @@ export const errorStatuses = {
   /** The only answer on which a device wipes a diary. */
   accountDeleted: 410,
   tooLarge: 413,
+  storageFull: 413,
   unsupportedMediaType: 415,
   tooManyRequests: 429,
   unavailable: 503,

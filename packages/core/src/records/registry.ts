@@ -2,6 +2,7 @@
 
 import type { z } from 'zod';
 import { attackSchema } from '../attacks/attack';
+import { documentSchema } from '../documents/document';
 import { doseSchema } from '../doses/dose';
 import { lowReadingSchema } from '../emergency/lowReading';
 import { medicineSchema } from '../medicines/medicine';
@@ -38,6 +39,7 @@ export const registry = {
   measureReminder: { schema: measureReminderSchema },
   dose: { schema: doseSchema, parent: 'medicine' },
   pollenDay: { schema: keptDaySchema },
+  document: { schema: documentSchema },
 } satisfies Record<string, KindDefinition>;
 
 export type Kind = keyof typeof registry;

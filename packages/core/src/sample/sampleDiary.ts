@@ -1,4 +1,5 @@
 import type { DiaryRecord } from '../records/registry';
+import { sampleDocuments } from './documents';
 import { sampleMedicines } from './medicines';
 import { samplePlan } from './plan';
 import { SAMPLE_PLACE, samplePollen } from './pollen';
@@ -26,6 +27,7 @@ export function sampleDiary(options: SampleOptions): DiaryRecord[] {
     ...sampleMedicines(story),
     ...samplePollen(story),
     ...samplePlan(story),
+    ...sampleDocuments(story),
   ];
   return records.filter((record) => !('at' in record) || record.at <= options.now);
 }

@@ -5,7 +5,9 @@ import * as attacks from './messages/attacks';
 import * as catalog from './messages/catalog';
 import * as common from './messages/common';
 import * as diary from './messages/diary';
+import * as documents from './messages/documents';
 import * as emergency from './messages/emergency';
+import * as files from './messages/files';
 import * as medicines from './messages/medicines';
 import * as notice from './messages/notice';
 import * as plan from './messages/plan';
@@ -24,7 +26,9 @@ const subjects = {
   catalog,
   common,
   diary,
+  documents,
   emergency,
+  files,
   medicines,
   notice,
   plan,

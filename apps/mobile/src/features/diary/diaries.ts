@@ -3,6 +3,7 @@
 import { createAccounts } from '@asthma-diary/client/account/accounts';
 import { createRequest } from '@asthma-diary/client/api/request';
 import { createDiaries, type DiaryState, type Platform } from '@asthma-diary/client/diary/openDiary';
+import { createFileServer } from '@asthma-diary/client/files/fileServer';
 import { CURSOR_NOTE } from '@asthma-diary/client/sync/exchange';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
@@ -11,8 +12,10 @@ import { databases } from '@/platform/database';
 import { removeHandedOverFiles } from '@/platform/handOver';
 import { keepAppOffline } from '@/platform/offline';
 import { onConnectionChange, serverUrl } from '@/platform/server';
+import { removeShownFiles } from '@/platform/shownFiles';
 import { claimStorage } from '@/platform/storage';
 import { followTimeZone } from '@/platform/timeZone';
+import { checksum, sendTransfer } from '@/platform/transfer';
 import { vault } from '@/platform/vault';
 import { setPreferences, usePreferences } from '../shell/preferences';
 import { queryClient } from '../shell/queryClient';
@@ -26,6 +29,7 @@ const platform: Platform = {
   databases,
   vault,
   request,
+  fileServer: createFileServer(serverUrl, sendTransfer, checksum),
   random: Math.random,
   surroundings: () => ({
     now: () => Date.now(),
@@ -49,6 +53,7 @@ diaries.state.subscribe((diary, previous) => {
   if (storeOf(diary) === storeOf(previous)) return;
   queryClient.removeQueries({ queryKey: [DIARY_QUERIES] });
   removeHandedOverFiles();
+  removeShownFiles();
   storeOf(diary)?.subscribe((changed) => {
     if ([...changed].some((name) => name !== CURSOR_NOTE)) refreshScreens();
   });

@@ -11,6 +11,7 @@ import { Notice } from '@/ui/Notice';
 import { useAction } from '@/ui/useAction';
 import { useWording } from '@/ui/wording';
 import { useDiary } from '../diary/useDiary';
+import { StoredPlanButton } from '../documents/StoredPlanButton';
 
 const REASONS_SHOWN = 3;
 
@@ -33,6 +34,7 @@ export function DangerCard({ dangers }: { dangers: Danger[] }) {
   return (
     <View role="alert">
       <Notice tone="red" icon={Siren} title={t('emergency.card.title')} body={reasons.join('\n')}>
+        <StoredPlanButton />
         <SideBySide>
           <Button
             look="emergency"

@@ -8,6 +8,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
+import { StoredPlanButton } from '../documents/StoredPlanButton';
 import { EmergencyPlan } from '../plan/EmergencyPlan';
 import { useCall, useEmergencyNumber } from './useCall';
 
@@ -33,6 +34,7 @@ export function EmergencyScreen() {
       }
     >
       <EmergencyPlan />
+      <StoredPlanButton />
       <Card role="list" gap="l">
         {steps.map((step, index) => (
           <Inline key={step} role="listitem" gap="m" style={styles.item}>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -66,6 +67,7 @@ export function SettingsScreen() {
         <RowGroup>
           <Row icon={Bell} title={t('reminders.title')} onPress={open('/reminders')} />
           <Row icon={FileText} title={t('report.exportPdf')} onPress={open('/export')} />
+          <Row icon={FolderOpen} title={t('documents.title')} onPress={open('/documents')} />
           <Row icon={History} title={t('diary.history')} onPress={open('/history')} />
         </RowGroup>
         <StorageNotice />

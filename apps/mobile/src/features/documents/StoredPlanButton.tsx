@@ -1,0 +1,26 @@
+import { listEmergencyPlans } from '@asthma-diary/client/documents/documents';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import FileHeart from 'lucide-react-native/icons/file-heart';
+import { Button } from '@/ui/Button';
+import { useWording } from '@/ui/wording';
+import { DIARY_QUERIES, useOpenDiary } from '../diary/diaries';
+
+/** Works outside the diary's screens, so also after a sign-in has ended. Without a plan it shows nothing. */
+export function StoredPlanButton() {
+  const { t } = useWording();
+  const diary = useOpenDiary();
+  const { data: plans = [] } = useQuery({
+    queryKey: [DIARY_QUERIES, 'storedPlans', diary.status],
+    queryFn: () => (diary.status === 'open' ? listEmergencyPlans(diary.store) : []),
+  });
+  return plans.map(({ id, title }) => (
+    <Button
+      key={id}
+      look="surface"
+      icon={FileHeart}
+      label={plans.length > 1 ? title : t('documents.openPlan')}
+      onPress={() => router.navigate({ pathname: '/document', params: { id } })}
+    />
+  ));
+}
