@@ -8,7 +8,7 @@ import { groups } from 'd3-array';
 import type { Sheet } from './sheet';
 import { type TableRow, writeTable } from './table';
 
-const WIDTHS = { date: 88, time: 44, entry: 92, value: 56, source: 54, details: undefined };
+const WIDTHS = { date: 88, time: 44, entry: 100, value: 56, source: 54, details: undefined };
 
 /** A day's doses that went to plan share one row, so that they do not drown the rest. */
 const isRoutine = (entry: Entry): boolean =>

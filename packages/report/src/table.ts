@@ -7,7 +7,7 @@ export interface Column {
 }
 
 export interface TableRow {
-  /** With fewer cells than columns, the last takes the rest of the line. */
+  /** A cell runs on through the empty or missing cells after it. */
   cells: string[];
   /** The first cell is printed, under a rule, only when it changes or a page begins. */
   grouped?: boolean;
@@ -15,6 +15,7 @@ export interface TableRow {
 }
 
 const PADDING = 2;
+const GAP = 5;
 const HEADER: TextStyle = { ...textStyles.small, strong: true };
 
 /** A row stays on one page, unless it is longer than a page. `onPage` hears how many rows are done. */
@@ -32,17 +33,11 @@ export async function writeTable(
   const lineHeight = lineHeightOf(textStyles.table);
   const linesPerPage = Math.floor((sheet.bottom - sheet.top - 30) / lineHeight);
   const wrapped = (cells: string[], style: TextStyle) =>
-    cells.map((cell, index) =>
-      cell
-        ? sheet.wrap(
-            cell,
-            ((index === cells.length - 1 ? undefined : lefts[index + 1]) ?? sheet.right) -
-              (lefts[index] ?? 0) -
-              5,
-            style,
-          )
-        : [],
-    );
+    cells.map((cell, index) => {
+      if (!cell) return [];
+      const nextFilled = cells.findIndex((other, at) => at > index && other);
+      return sheet.wrap(cell, (lefts[nextFilled] ?? sheet.right) - (lefts[index] ?? 0) - GAP, style);
+    });
 
   function writeCells(cells: string[][], style: TextStyle): void {
     const heights = cells.map((lines, index) =>
