@@ -70,6 +70,8 @@ test('check 9: offline, after a restart, 30 h old values are shown as stale with
     await context.setOffline(false);
     await expect(text(page, /Last updated: Today/)).toBeVisible();
   } finally {
+    // An open page would go on syncing, and log the refused connection.
+    await page.close();
     await server.stop();
     outside.stop();
   }
