@@ -9,12 +9,14 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   'ACCESS_NETWORK_STATE', // to sync on reconnecting
   'ACCESS_COARSE_LOCATION', // pollen
-  'CAMERA', // to photograph a document
+  'CAMERA', // photos and pack codes
   'POST_NOTIFICATIONS',
   'SCHEDULE_EXACT_ALARM', // reminders on the minute
   'VIBRATE',
   'RECEIVE_BOOT_COMPLETED', // reminders outlive a restart
-].map((name) => `android.permission.${name}`);
+]
+  .map((name) => `android.permission.${name}`)
+  .concat('com.android.vending.BILLING');
 /** @type {string[]} */
 const IOS_USAGE_TEXTS = [
   'NSCameraUsageDescription',

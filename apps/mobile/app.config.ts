@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../../package.json';
 
+const CAMERA = 'To scan a medicine pack, and to photograph a medicine or a document for your diary.';
+
 const config: ExpoConfig = {
   name: 'Asthma Diary',
   slug: 'asthma-diary',
@@ -46,11 +48,13 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'To photograph a document for your diary.',
-        photosPermission: 'To add a photo of a document to your diary.',
+        cameraPermission: CAMERA,
+        photosPermission: 'To add a photo of a document or a medicine to your diary.',
         microphonePermission: false,
       },
     ],
+    ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
+    'expo-iap',
     './plugins/withoutIosBackup',
   ],
 };

@@ -9,7 +9,8 @@ export async function build() {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    // A deployed server does not serve the sandbox.
+    globIgnores: ['metadata.json', '**/sandboxKit-*'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],

@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/accountRoutes';
 import { finishDeletions } from './accounts/deletion';
 import { resetRoutes } from './accounts/resetRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
+import { premiumRoute } from './billing/route';
 import { catalogRoutes } from './catalog/catalog';
 import { keepSweeping } from './files/checks';
 import { fileRoutes } from './files/fileRoutes';
@@ -26,6 +27,7 @@ export const routes = [
   syncRoute,
   ...catalogRoutes,
   ...pollenRoutes,
+  premiumRoute,
 ];
 
 export async function buildApp(services: Services, { webFolder, log }: { webFolder?: string; log: Log }) {
@@ -54,7 +56,7 @@ export async function buildApp(services: Services, { webFolder, log }: { webFold
   });
   keepSweeping(app, services);
   await addApi(app, routes, services);
-  if (webFolder) await serveWebApp(app, webFolder);
+  if (webFolder) await serveWebApp(app, webFolder, { withSandbox: !publicUrl });
   app.setNotFoundHandler((request, reply) => {
     if (webFolder && isScreenRequest(request)) return reply.sendFile('index.html');
     throw new ApiError('notFound', 'There is nothing at this address.');

@@ -3,10 +3,14 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { billingEnvironment, billingSettings, missingForApple, usesStores } from './billing/settings';
 import { fileEnvironment, missingForS3, s3SettingsOf } from './files/settings';
-import { outsideAddresses, pollenEnvironment, pollenSettings } from './pollen/settings';
+import { pollenEnvironment, pollenSettings } from './pollen/settings';
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '::1'];
+
+const isOutside = (url = '') =>
+  URL.canParse(url) && !LOOPBACK.includes(new URL(url).hostname.replace(/[[\]]/g, ''));
 
 const environment = z
   .object({
@@ -26,15 +30,20 @@ const environment = z
     TRUST_PROXY: z.coerce.number().int().min(1).max(5).optional(),
     STORAGE_MB_PER_USER: z.coerce.number().positive().default(500),
     ...pollenEnvironment,
+    ...billingEnvironment,
     ...fileEnvironment.shape,
   })
   .superRefine((env, context) => {
     const demand = (name: string, message: string) =>
       context.addIssue({ code: 'custom', path: [name], message });
     for (const name of missingForS3(env)) demand(name, 'is needed to keep files in S3');
+    for (const name of missingForApple(env)) demand(name, 'is needed to check Apple’s receipts');
     if (!env.PUBLIC_URL) {
+      if (usesStores(env) && !env.STORE_URL)
+        demand('STORE_URL', 'must be on loopback unless PUBLIC_URL is set');
       if (!LOOPBACK.includes(env.HOST)) demand('HOST', 'must be a loopback address unless PUBLIC_URL is set');
-      for (const name of outsideAddresses(env)) demand(name, 'must be on loopback unless PUBLIC_URL is set');
+      for (const name of ['DWD_URL', 'OPEN_METEO_URL', 'EXPO_BASE_URL', 'STORE_URL'] as const)
+        if (isOutside(env[name])) demand(name, 'must be on loopback unless PUBLIC_URL is set');
       return;
     }
     if (!env.SMTP_URL) demand('SMTP_URL', 'is needed with PUBLIC_URL, to send reset mails');
@@ -67,6 +76,7 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     fileKey: data.FILE_KEY,
     s3: s3SettingsOf(data),
     bytesPerUser: Math.round(data.STORAGE_MB_PER_USER * 1024 * 1024),
+    billing: billingSettings(data),
     ...pollenSettings(data),
   };
 }

@@ -12,6 +12,7 @@ const LIMITS = {
   confirmPassword: 10,
   resetMail: 3,
   newPollenPlace: 30,
+  receipts: 30,
 };
 
 /** Counted in the database, so that it holds across instances. No refusal outlasts its window. */

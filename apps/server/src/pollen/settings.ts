@@ -14,12 +14,6 @@ export const pollenEnvironment = {
 
 type Environment = z.infer<z.ZodObject<typeof pollenEnvironment>> & { PUBLIC_URL?: string };
 
-export const outsideAddresses = (env: Environment): string[] =>
-  (['DWD_URL', 'OPEN_METEO_URL', 'EXPO_BASE_URL'] as const).filter((name) => {
-    const url = env[name] ?? '';
-    return URL.canParse(url) && !['127.0.0.1', 'localhost', '[::1]'].includes(new URL(url).hostname);
-  });
-
 export function pollenSettings(env: Environment) {
   const ifDeployed = (url: string) => (env.PUBLIC_URL ? url : undefined);
   const dwdUrl =

@@ -1,4 +1,5 @@
 import { extname } from 'node:path';
+import querystring from 'node:querystring';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -27,10 +28,18 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
-export async function serveWebApp(app: FastifyInstance, folder: string): Promise<void> {
+/** The sandbox store and the simulated devices. */
+const SANDBOX_CHUNK = /sandboxKit/i;
+
+export async function serveWebApp(
+  app: FastifyInstance,
+  folder: string,
+  { withSandbox }: { withSandbox: boolean },
+): Promise<void> {
   await app.register(fastifyStatic, {
     root: folder,
     cacheControl: false,
+    allowedPath: (path) => withSandbox || !SANDBOX_CHUNK.test(querystring.unescape(path)),
     setHeaders: (response, path) =>
       response.setHeader(
         'cache-control',

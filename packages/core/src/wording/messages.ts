@@ -12,6 +12,7 @@ import * as medicines from './messages/medicines';
 import * as notice from './messages/notice';
 import * as plan from './messages/plan';
 import * as pollen from './messages/pollen';
+import * as premium from './messages/premium';
 import * as readings from './messages/readings';
 import * as reminders from './messages/reminders';
 import * as report from './messages/report';
@@ -33,6 +34,7 @@ const subjects = {
   notice,
   plan,
   pollen,
+  premium,
   readings,
   reminders,
   report,

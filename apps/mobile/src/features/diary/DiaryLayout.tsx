@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { PollenService } from '../pollen/PollenService';
+import { PremiumService } from '../premium/PremiumService';
 import { ReminderResponses } from '../reminders/ReminderService';
 import { OnboardingScreen } from '../welcome/OnboardingScreen';
 import { DiaryFailed } from './DiaryFailed';
@@ -29,6 +30,7 @@ function PersonsDiary({ opened }: { opened: OpenedDiary }) {
       <Stack screenOptions={{ headerShown: false }} />
       <ReminderResponses />
       <PollenService />
+      <PremiumService />
     </DiaryContext>
   );
 }

@@ -8,6 +8,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
@@ -22,6 +23,7 @@ import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
 import { useDiary } from '../diary/useDiary';
 import { useEraseDiary } from '../diary/useEraseDiary';
 import { PollenSettings } from '../pollen/PollenSettings';
+import { usePremium } from '../premium/usePremium';
 import { useZones } from '../zones/useZones';
 import { DisplaySettings } from './DisplaySettings';
 
@@ -57,6 +59,7 @@ export function SettingsScreen() {
   const { t } = useWording();
   const { isSample } = useDiary();
   const account = useAccount();
+  const premium = usePremium();
   const erase = useEraseDiary();
   return (
     <Screen top title={t('common.tabs.settings')}>
@@ -78,6 +81,12 @@ export function SettingsScreen() {
       </Section>
       <Section title={t('settings.sections.about')}>
         <RowGroup>
+          <Row
+            icon={Sparkles}
+            title={t('premium.title')}
+            value={premium ? t('premium.active') : undefined}
+            onPress={open('/premium')}
+          />
           <Row icon={Info} title={t('welcome.disclaimer.title')} onPress={open('/disclaimer')} />
           {!isSample && !account && (
             <Row icon={Trash} color="redText" title={t('settings.deleteAll.row')} onPress={erase.run} />

@@ -1,0 +1,2 @@
+/** A browser has no store. Premium comes with the account. */
+export const appStore = undefined;
