@@ -10,6 +10,10 @@ const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE', // to sync on reconnecting
   'ACCESS_COARSE_LOCATION', // pollen
   'CAMERA', // photos and pack codes
+  'BLUETOOTH', // this and the next up to Android 11
+  'BLUETOOTH_ADMIN',
+  'BLUETOOTH_SCAN',
+  'BLUETOOTH_CONNECT',
   'POST_NOTIFICATIONS',
   'SCHEDULE_EXACT_ALARM', // reminders on the minute
   'VIBRATE',
@@ -19,6 +23,7 @@ const ANDROID_PERMISSIONS = [
   .concat('com.android.vending.BILLING');
 /** @type {string[]} */
 const IOS_USAGE_TEXTS = [
+  'NSBluetoothAlwaysUsageDescription',
   'NSCameraUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'NSLocationWhenInUseUsageDescription',

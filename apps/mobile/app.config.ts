@@ -55,6 +55,14 @@ const config: ExpoConfig = {
     ],
     ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
     'expo-iap',
+    [
+      'react-native-ble-plx',
+      // Up to Android 11 a scan needs fine location, which this plugin declares for those versions alone.
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'To take readings from your meter, scale or oximeter.',
+      },
+    ],
     './plugins/withoutIosBackup',
   ],
 };

@@ -68,11 +68,27 @@ CREATE TABLE reading_records (
   "blows" jsonb,
   "reliever" text,
   "source" text,
+  "device_name" text,
   extra text,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON reading_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('reading_records');
+
+CREATE TABLE curve_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "reading_id" uuid,
+  "interval" double precision,
+  "samples" jsonb,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON curve_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('curve_records');
 
 CREATE TABLE low_reading_records (
   user_id uuid NOT NULL,
@@ -363,10 +379,24 @@ BEGIN
         FROM jsonb_array_elements_text(upserts -> 'reading') WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
-      INSERT INTO reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r).extra FROM pushed WHERE held IS NULL
+      INSERT INTO reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r)."device_name", (r).extra FROM pushed WHERE held IS NULL
     ), changed AS (
-      INSERT INTO reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r).extra FROM pushed WHERE (r).version > held
-      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "type", "value", "blows", "reliever", "source", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded."blows", excluded."reliever", excluded."source", excluded.extra)
+      INSERT INTO reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r)."device_name", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "note", "type", "value", "blows", "reliever", "source", "device_name", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."note", excluded."type", excluded."value", excluded."blows", excluded."reliever", excluded."source", excluded."device_name", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
+  IF upserts ? 'curve' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM curve_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::curve_records, n
+        FROM jsonb_array_elements_text(upserts -> 'curve') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO curve_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."reading_id", (r)."interval", (r)."samples", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO curve_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."reading_id", (r)."interval", (r)."samples", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "reading_id", "interval", "samples", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."reading_id", excluded."interval", excluded."samples", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'lowReading' THEN
@@ -546,7 +576,7 @@ CREATE FUNCTION apply_deletions(me uuid, upserts jsonb, sweep_from bigint, pushe
 RETURNS bigint LANGUAGE plpgsql AS $$
 DECLARE doomed uuid[]; added bigint;
 BEGIN
-  SELECT array_agg(id), CASE WHEN bool_or(kind IN ('person', 'medicine')) THEN 0 ELSE sweep_from END
+  SELECT array_agg(id), CASE WHEN bool_or(kind IN ('person', 'reading', 'medicine')) THEN 0 ELSE sweep_from END
   INTO doomed, sweep_from FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found;
   IF doomed IS NOT NULL THEN DELETE FROM person_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'person' THEN
@@ -592,6 +622,18 @@ BEGIN
         WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'reading', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM curve_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'curve' THEN
+    WITH gone AS (
+      DELETE FROM curve_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM curve_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."reading_id") OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'curve', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
@@ -761,8 +803,12 @@ BEGIN
      FROM (SELECT * FROM zone_limits_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
     SELECT concat('{"kind":"reading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"type":"' || "type"::text || '"', '"value":' || "value"::text, '"blows":' || "blows"::text, '"reliever":"' || "reliever"::text || '"', '"source":"' || "source"::text || '"', substr(left(extra, -1), 2)), '}}')
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"type":"' || "type"::text || '"', '"value":' || "value"::text, '"blows":' || "blows"::text, '"reliever":"' || "reliever"::text || '"', '"source":"' || "source"::text || '"', '"deviceName":' || to_json("device_name")::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM reading_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
+    SELECT concat('{"kind":"curve', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"readingId":"' || "reading_id"::text || '"', '"interval":' || "interval"::text, '"samples":' || "samples"::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM curve_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
     SELECT concat('{"kind":"lowReading', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
        concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"note":' || to_json("note")::text, '"type":"' || "type"::text || '"', '"value":' || "value"::text, substr(left(extra, -1), 2)), '}}')
@@ -822,6 +868,7 @@ CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM personal_best_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM zone_limits_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM reading_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM curve_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM low_reading_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM symptoms_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM attack_records AS held WHERE user_id = me) +
@@ -841,6 +888,7 @@ CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
   DELETE FROM personal_best_records WHERE user_id = me;
   DELETE FROM zone_limits_records WHERE user_id = me;
   DELETE FROM reading_records WHERE user_id = me;
+  DELETE FROM curve_records WHERE user_id = me;
   DELETE FROM low_reading_records WHERE user_id = me;
   DELETE FROM symptoms_records WHERE user_id = me;
   DELETE FROM attack_records WHERE user_id = me;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { entryFields } from '../records/fields';
+import { entryFields, nameSchema } from '../records/fields';
 import { type ReadingType, rangeOf, readingTypes } from './measures';
 
 export const MAX_BLOWS = 3;
@@ -18,6 +18,7 @@ export const readingSchema = z
     blows: z.array(z.number()).max(MAX_BLOWS).optional(),
     reliever: z.enum(['before', 'after']).optional(),
     source: z.enum(['manual', 'device', 'simulated', 'import']),
+    deviceName: nameSchema.optional(),
   })
   .refine(({ type, value }) => inWidestRange(type, value), { path: ['value'], error: 'out of range' });
 

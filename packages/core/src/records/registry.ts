@@ -13,6 +13,7 @@ import { keptDaySchema } from '../pollen/keptDay';
 import { readingSchema } from '../readings/reading';
 import { personalBestSchema, zoneLimitsSchema } from '../readings/zones';
 import { measureReminderSchema, medicineReminderSchema } from '../reminders/reminder';
+import { curveSchema } from '../spirometry/curve';
 import { stockChangeSchema } from '../stock/stock';
 import { symptomsSchema } from '../symptoms/symptoms';
 
@@ -28,6 +29,7 @@ export const registry = {
   personalBest: { schema: personalBestSchema },
   zoneLimits: { schema: zoneLimitsSchema },
   reading: { schema: readingSchema },
+  curve: { schema: curveSchema, parent: 'reading' },
   lowReading: { schema: lowReadingSchema },
   symptoms: { schema: symptomsSchema },
   attack: { schema: attackSchema },

@@ -1,6 +1,10 @@
+import { v5 } from 'uuid';
 import { roundTo } from '../readings/measures';
 import type { Reading } from '../readings/reading';
 import type { DiaryRecord } from '../records/registry';
+import { analyseBlow } from '../spirometry/analyse';
+import { curveOf } from '../spirometry/curve';
+import { modelBlow } from '../spirometry/modelBlow';
 import { MINUTE, weekdayOf } from '../time/dates';
 import { type ClockTime, momentAt, momentOn } from '../time/moment';
 import type { Story, StoryDay } from './story';
@@ -8,7 +12,7 @@ import type { Story, StoryDay } from './story';
 const BEST_PEF = 480;
 const BEST_FEV1 = 3.25;
 
-function readingsOn(day: StoryDay, story: Story): DiaryRecord[] {
+function readingsOn(day: StoryDay, story: Story): DiaryRecord<'reading'>[] {
   const { personId, noise, chance } = story;
   const reading = (time: ClockTime, fields: Pick<Reading, 'type' | 'value'> & Partial<Reading>) => ({
     kind: 'reading' as const,
@@ -32,7 +36,9 @@ function readingsOn(day: StoryDay, story: Story): DiaryRecord[] {
   }
   if (chance(0.88)) readings.push(reading('19:30', { type: 'pef', value: peakFlow(0) }));
   if (isSunday) {
-    readings.push(reading('09:00', { type: 'fev1', value: roundTo(BEST_FEV1 * share(0), 2) }));
+    readings.push(
+      reading('09:00', { type: 'fev1', value: roundTo(BEST_FEV1 * share(0), 2), source: 'device' }),
+    );
     const weight = 68.5 + Math.cos((day.daysAgo / 365) * 2 * Math.PI) + noise(0.25);
     readings.push(reading('08:00', { type: 'weight', value: roundTo(weight, 1) }));
   }
@@ -43,11 +49,27 @@ function readingsOn(day: StoryDay, story: Story): DiaryRecord[] {
   return readings;
 }
 
+/** On Sundays the FEV1 comes from a spirometer, with the curve of a blow that reaches it. */
+function curveFor(reading: DiaryRecord<'reading'>): DiaryRecord<'curve'> {
+  const { interval, flows } = modelBlow({ pef: BEST_PEF, fvc: 4, seconds: 5 });
+  const scale = reading.value / (analyseBlow({ interval, flows })?.fev1 ?? BEST_FEV1);
+  const curve = curveOf({ interval, flows: flows.map((flow) => flow * scale) });
+  return {
+    kind: 'curve',
+    id: v5('curve', reading.id),
+    personId: reading.personId,
+    readingId: reading.id,
+    ...curve,
+  };
+}
+
 export function sampleReadings(story: Story): DiaryRecord[] {
   const { personId, days } = story;
   const bests = days.slice(0, 1).map((first): DiaryRecord => {
     const since = momentOn(first.date, '00:00');
     return { kind: 'personalBest', id: story.newId(), personId, ...since, value: BEST_PEF };
   });
-  return [...bests, ...days.filter((day) => day.recorded).flatMap((day) => readingsOn(day, story))];
+  const readings = days.filter((day) => day.recorded).flatMap((day) => readingsOn(day, story));
+  const blown = readings.filter(({ source, at }) => source === 'device' && at <= story.now);
+  return [...bests, ...readings, ...blown.map(curveFor)];
 }

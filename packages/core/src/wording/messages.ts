@@ -4,6 +4,7 @@ import * as account from './messages/account';
 import * as attacks from './messages/attacks';
 import * as catalog from './messages/catalog';
 import * as common from './messages/common';
+import * as devices from './messages/devices';
 import * as diary from './messages/diary';
 import * as documents from './messages/documents';
 import * as emergency from './messages/emergency';
@@ -26,6 +27,7 @@ const subjects = {
   attacks,
   catalog,
   common,
+  devices,
   diary,
   documents,
   emergency,
