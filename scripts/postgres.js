@@ -12,7 +12,7 @@ export const POSTGRES_ADVICE =
 
 const DEBIAN = '/usr/lib/postgresql';
 
-function findPrograms() {
+export function findPrograms() {
   const debian = existsSync(DEBIAN) ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin')) : [];
   const initdb = which.sync('initdb', { nothrow: true, path: [process.env.PATH, ...debian].join(delimiter) });
   return initdb && dirname(initdb);
@@ -26,13 +26,16 @@ export async function freePort() {
   return port;
 }
 
+/** Postgres and pgbouncer refuse to run as root. Undefined for any other user. */
+export const plainUser = () =>
+  process.getuid?.() === 0 ? Number(execFileSync('id', ['-u', 'nobody'])) : undefined;
+
 /** Undefined if Postgres is not installed. Its settings are the defaults, so commits are durable. */
 export async function startPostgres() {
   const programs = findPrograms();
   if (!programs) return undefined;
   const folder = mkdtempSync(join(tmpdir(), 'asthma-diary-postgres-'));
-  // Postgres refuses to run as root.
-  const uid = process.getuid?.() === 0 ? Number(execFileSync('id', ['-u', 'nobody'])) : undefined;
+  const uid = plainUser();
   if (uid) chownSync(folder, uid, -1);
   /** @param {string} program @param {string[]} args */
   const run = (program, args) =>
@@ -44,18 +47,18 @@ export async function startPostgres() {
 
   const port = await freePort();
   run('initdb', ['--no-sync', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--locale=C']);
-  run('pg_ctl', [
-    'start',
-    '--wait',
-    '--log',
-    join(folder, 'log'),
-    '-o',
-    `-p ${port} -h 127.0.0.1 -c unix_socket_directories=`,
-  ]);
+  const options = `-p ${port} -h 127.0.0.1 -c unix_socket_directories=`;
+  const start = () => run('pg_ctl', ['start', '--wait', '--log', join(folder, 'log'), '-o', options]);
+  /** With no checkpoint, so that the next start recovers as after a crash. */
+  const crash = () => run('pg_ctl', ['stop', '--mode=immediate']);
+  start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    programs,
+    start,
+    crash,
     stop() {
-      run('pg_ctl', ['stop', '--mode=immediate']);
+      if (existsSync(join(folder, 'postmaster.pid'))) crash();
       rmSync(folder, { recursive: true });
     },
   };

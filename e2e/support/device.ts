@@ -13,7 +13,8 @@ export const checksum = async (bytes) => createHash('sha256').update(bytes).dige
 
 export type Network = 'fine' | 'offline' | 'losesReplies' | 'repeats' | 'captivePortal';
 
-export function createDevice(serverUrl: string, folder: string) {
+/** `carry` stands for whatever lies between the device and the server. */
+export function createDevice(serverUrl: string, folder: string, carry = fetch) {
   const installationId = randomUUID();
   let secret: string | null = null;
 
@@ -22,7 +23,7 @@ export function createDevice(serverUrl: string, folder: string) {
     if (network === 'offline') throw new TypeError('offline');
     if (network === 'captivePortal') return new Response('{"error":"login"}', { status: 401 });
     const deliver = async () => {
-      const response = await fetch(url, { ...init, headers: { ...init.headers, connection: 'close' } });
+      const response = await carry(url, { ...init, headers: { ...init.headers, connection: 'close' } });
       return new Response(await response.arrayBuffer(), response);
     };
     if (network === 'repeats') await deliver();

@@ -15,6 +15,7 @@ const isOutside = (url = '') =>
 const environment = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default(envPaths('asthma-diary', { suffix: '' }).data),
     DATABASE_URL: z
@@ -66,6 +67,7 @@ export function readSettings(env: NodeJS.ProcessEnv) {
   const { data } = parsed;
   return {
     port: data.PORT,
+    metricsPort: data.METRICS_PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,

@@ -23,3 +23,9 @@ WHEN (NEW.kind IN ('document')) EXECUTE FUNCTION check_deleted_file();
 CREATE VIEW file_records WITH (security_invoker) AS
   SELECT user_id, id, mime, size_bytes, sha256 FROM document_records;
 GRANT SELECT ON file_records TO diary_user;
+
+-- One row, by which an instance knows that it has the same file key as all others.
+CREATE TABLE file_key (
+  only_row    boolean PRIMARY KEY DEFAULT true CHECK (only_row),
+  fingerprint text NOT NULL
+);

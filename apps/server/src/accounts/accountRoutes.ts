@@ -39,9 +39,9 @@ export const accountRoutes = [
     return {};
   }),
 
-  route(accountsApi.deleteAccount, async ({ body, caller, db, settings, files }) => {
+  route(accountsApi.deleteAccount, async ({ body, caller, db, files }) => {
     await confirmPassword(db, caller.userId, body.password);
-    await deleteAccount({ db, settings, files }, caller.userId);
+    await deleteAccount({ db, files }, caller.userId);
     return {};
   }),
 ];

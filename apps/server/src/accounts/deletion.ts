@@ -1,24 +1,15 @@
 /**
- * That an account was deleted is written down outside the database, as an empty file named by a hash of its
- * id. A restored backup therefore cannot bring the account back, and its devices still hear of it.
+ * That an account was deleted is written down in the file store, as a hash of its id. A restored backup of the
+ * database therefore cannot bring the account back, and its devices still hear of it, from any instance.
  */
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import type { FastifyBaseLogger } from 'fastify';
 import { withUser } from '../db/database';
-import { flushPath } from '../db/flush';
 import type { Services } from '../http/route';
 import { digestOf } from './tokens';
 
-type Storage = Pick<Services, 'db' | 'settings' | 'files'>;
+type Keeper = Pick<Services, 'db' | 'files'>;
 
-const ledgerOf = ({ settings }: Pick<Services, 'settings'>): string =>
-  join(settings.dataDir, 'deleted-accounts');
-
-export const wasDeleted = (storage: Pick<Services, 'db' | 'settings'>, userId: string): boolean =>
-  existsSync(join(ledgerOf(storage), digestOf(userId)));
-
-async function removeRows({ db, files }: Storage, userId: string): Promise<void> {
+async function removeRows({ db, files }: Keeper, userId: string): Promise<void> {
   // While the account's row stands, a start after a crash comes back here.
   await files.storage.removeAll(userId);
   await withUser(db, userId, async (query) => {
@@ -31,20 +22,37 @@ async function removeRows({ db, files }: Storage, userId: string): Promise<void>
   await files.storage.removeAll(userId);
 }
 
-export async function deleteAccount(storage: Storage, userId: string): Promise<void> {
-  const ledger = ledgerOf(storage);
-  await mkdir(ledger, { recursive: true });
-  await writeFile(join(ledger, digestOf(userId)), '');
-  await flushPath(ledger, true);
-  await removeRows(storage, userId);
+export async function deleteAccount(keeper: Keeper, userId: string): Promise<void> {
+  await keeper.files.storage.deletedAccounts.add(digestOf(userId));
+  await removeRows(keeper, userId);
+}
+
+/**
+ * Whether the account was deleted; if so, whatever is left of it goes. Undefined while the file store is
+ * down, which must not keep anyone's entries from syncing.
+ */
+export async function finishIfDeleted(
+  keeper: Keeper,
+  userId: string,
+  log: FastifyBaseLogger,
+): Promise<boolean | undefined> {
+  const isDeleted = await keeper.files.storage.deletedAccounts
+    .has(digestOf(userId))
+    .catch((err) => void log.error({ err }, 'the file store did not answer'));
+  if (isDeleted && (await keeper.db.query('SELECT FROM accounts WHERE user_id = $1', [userId])).length > 0)
+    await removeRows(keeper, userId);
+  return isDeleted;
 }
 
 /** At start: removes what a restore brought back, or a crash left half done. */
-export async function finishDeletions(storage: Storage): Promise<void> {
-  if (!existsSync(ledgerOf(storage))) return;
-  const revived = await storage.db.query<{ user_id: string }>(
+export async function finishDeletions(keeper: Keeper): Promise<void> {
+  const digests = await keeper.files.storage.deletedAccounts.list().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`The file store cannot be used: ${error.message || error.code}`);
+  });
+  if (digests.length === 0) return;
+  const revived = await keeper.db.query<{ user_id: string }>(
     `SELECT user_id FROM accounts WHERE encode(sha256(user_id::text::bytea), 'hex') IN (SELECT unnest($1::text[]))`,
-    [await readdir(ledgerOf(storage))],
+    [digests],
   );
-  for (const { user_id } of revived) await removeRows(storage, user_id);
+  for (const { user_id } of revived) await removeRows(keeper, user_id);
 }

@@ -41,7 +41,9 @@ const requestReset = route(
     }
 
     // Not awaited, so that the reply takes no longer for a known address.
-    mailLink().catch((error) => request.log.error({ err: error }, 'a reset mail could not be sent'));
+    request.server.finishBeforeClosing(
+      mailLink().catch((error) => request.log.error({ err: error }, 'a reset mail could not be sent')),
+    );
     return {};
   },
 );

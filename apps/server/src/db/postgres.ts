@@ -8,7 +8,12 @@ const queryOn =
     (await client.query(sql, params)).rows;
 
 export function connectPostgres(url: string): Database {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A lost connection fails its own query and is replaced. Unheard, its error event would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
 

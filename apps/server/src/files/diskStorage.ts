@@ -1,7 +1,7 @@
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { flushPath } from '../db/flush';
-import type { Storage } from './storage';
+import type { Ledger, Storage } from './storage';
 
 export const unlessMissing = <T>(work: Promise<T>): Promise<T | undefined> =>
   work.catch((error: NodeJS.ErrnoException) => {
@@ -9,7 +9,19 @@ export const unlessMissing = <T>(work: Promise<T>): Promise<T | undefined> =>
     return undefined;
   });
 
+const ledgerIn = (folder: string): Ledger => ({
+  async add(name) {
+    if (await mkdir(folder, { recursive: true })) await flushPath(dirname(folder), true);
+    await writeFile(join(folder, name), '');
+    await flushPath(folder, true);
+  },
+  has: async (name) => (await unlessMissing(stat(join(folder, name)))) !== undefined,
+  list: async () => (await unlessMissing(readdir(folder))) ?? [],
+});
+
 export const diskStorage = (root: string): Storage => ({
+  deletedAccounts: ledgerIn(join(dirname(root), 'deleted-accounts')),
+
   async put(userId, id, path) {
     const folder = join(root, userId);
     if (await mkdir(folder, { recursive: true, mode: 0o700 })) await flushPath(root, true);

@@ -1,7 +1,8 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Database } from '../db/database';
 import { flushPath } from '../db/flush';
 import type { Settings } from '../settings';
 import { diskStorage, unlessMissing } from './diskStorage';
@@ -40,4 +41,15 @@ export async function openFiles({ dataDir, fileKey, s3 }: Settings): Promise<Fil
   // The SDK is large, and is loaded only where it is used.
   const storage = s3 ? (await import('./s3Storage')).s3Storage(s3) : diskStorage(join(dataDir, 'files'));
   return { storage, serverKey, incomingFolder };
+}
+
+/** Instances with keys of their own would each store files that no other can read, and in folders of their own. */
+export async function requireSharedKey(db: Database, { serverKey }: Files): Promise<void> {
+  const own = createHmac('sha256', serverKey).update('fingerprint').digest('hex');
+  await db.query('INSERT INTO file_key (fingerprint) VALUES ($1) ON CONFLICT DO NOTHING', [own]);
+  if ((await db.query('SELECT FROM file_key WHERE fingerprint = $1', [own])).length === 0)
+    throw new Error(
+      'This database belongs to another file key. Give every instance the same FILE_KEY and S3 bucket, or the same DATA_DIR.\n' +
+        'If the key is lost for good, empty the file store and run "DELETE FROM file_key": devices then send their files again.',
+    );
 }

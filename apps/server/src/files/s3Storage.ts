@@ -3,7 +3,9 @@ import type { Readable } from 'node:stream';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadObjectCommand,
   NoSuchKey,
+  NotFound,
   PutObjectCommand,
   paginateListObjectsV2,
   S3Client,
@@ -28,12 +30,40 @@ export const s3ClientFor = ({ endpoint, region, accessKeyId, secretAccessKey }: 
 // Without the slash, one user's prefix could match another's.
 const prefixOf = (userId: string) => `files/${userId}/`;
 
+const LEDGER = 'deleted-accounts/';
+/** Signing in asks the ledger, and must not hang with a store that does. */
+const LEDGER_WAIT_MS = 3000;
+
 export function s3Storage(settings: S3Settings): Storage {
   const client = s3ClientFor(settings);
   const Bucket = settings.bucket;
   const object = (userId: string, id: string) => ({ Bucket, Key: prefixOf(userId) + id });
 
+  async function listUnder(Prefix: string) {
+    const files = [];
+    for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix }))
+      for (const { Key = '', Size = 0 } of Contents) files.push({ id: Key.slice(Prefix.length), size: Size });
+    return files;
+  }
+
   const storage: Storage = {
+    deletedAccounts: {
+      async add(name) {
+        await client.send(new PutObjectCommand({ Bucket, Key: LEDGER + name, Body: '', ContentLength: 0 }));
+      },
+      async has(name) {
+        try {
+          const abortSignal = AbortSignal.timeout(LEDGER_WAIT_MS);
+          await client.send(new HeadObjectCommand({ Bucket, Key: LEDGER + name }), { abortSignal });
+          return true;
+        } catch (error) {
+          if (error instanceof NotFound) return false;
+          throw error;
+        }
+      },
+      list: async () => (await listUnder(LEDGER)).map(({ id }) => id),
+    },
+
     async put(userId, id, path) {
       const file = await open(path);
       try {
@@ -55,14 +85,7 @@ export function s3Storage(settings: S3Settings): Storage {
       }
     },
 
-    async list(userId) {
-      const Prefix = prefixOf(userId);
-      const files = [];
-      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix }))
-        for (const { Key = '', Size = 0 } of Contents)
-          files.push({ id: Key.slice(Prefix.length), size: Size });
-      return files;
-    },
+    list: (userId) => listUnder(prefixOf(userId)),
 
     async remove(userId, id) {
       await client.send(new DeleteObjectCommand(object(userId, id)));

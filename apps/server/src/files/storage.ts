@@ -1,5 +1,13 @@
 import type { Readable } from 'node:stream';
 
+/** A set of names that only grows, shared by all instances and untouched by a restore of the database. */
+export interface Ledger {
+  /** Durably. */
+  add(name: string): Promise<void>;
+  has(name: string): Promise<boolean>;
+  list(): Promise<string[]>;
+}
+
 /** Where encrypted files lie. Both ids are UUIDs that the server has checked, so no caller shapes a path. */
 export interface Storage {
   /** Takes a finished local file. It appears whole or not at all, and durably. */
@@ -10,4 +18,5 @@ export interface Storage {
   /** Succeeds also if there is no such file. */
   remove(userId: string, id: string): Promise<void>;
   removeAll(userId: string): Promise<void>;
+  deletedAccounts: Ledger;
 }

@@ -10,11 +10,8 @@ import { HEAD_BYTES, typeOfContent } from '@asthma-diary/core/files/fileType';
 import { idSchema } from '@asthma-diary/core/records/fields';
 import { withUser } from '../db/database';
 import { route, type Services } from '../http/route';
-import { factsOfFile, runCheck } from './checks';
+import { factsOfFile, runCheck, UPLOAD_MINUTES } from './checks';
 import { encrypt } from './encryption';
-
-/** Well over the time that the server gives a request. */
-const UPLOAD_LIFE = "interval '30 minutes'";
 
 async function* matching({ mime, sizeBytes, sha256 }: FileFacts, body: AsyncIterable<Buffer>) {
   const hash = createHash('sha256');
@@ -58,11 +55,10 @@ export const uploadRoute = route(filesApi.upload, async ({ caller: { userId }, r
 
   const check = { id: randomUUID(), fileId: id };
   await withUser(db, userId, (query) =>
-    query(`INSERT INTO file_checks VALUES (current_user_id(), $1, $2, now() + ${UPLOAD_LIFE}, $3)`, [
-      check.id,
-      id,
-      facts.sizeBytes,
-    ]),
+    query(
+      `INSERT INTO file_checks VALUES (current_user_id(), $1, $2, now() + interval '${UPLOAD_MINUTES} minutes', $3)`,
+      [check.id, id, facts.sizeBytes],
+    ),
   );
   try {
     await checkRoom(services, userId, id);

@@ -198,7 +198,9 @@ describe('refusals name their cause', () => {
 
   test('the OpenAPI document lists every endpoint', async () => {
     const { paths } = (await server.inject('/api/openapi.json')).json();
-    expect(Object.keys(paths).sort()).toEqual([...endpoints.map(({ path }) => path), '/api/health'].sort());
+    expect(Object.keys(paths).sort()).toEqual(
+      [...endpoints.map(({ path }) => path), '/api/health', '/api/ready'].sort(),
+    );
     expect(paths['/api/sync'].post.requestBody.content['application/json'].schema.required).toEqual([
       'protocol',
       'cursor',

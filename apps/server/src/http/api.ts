@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { version } from '../../../../package.json';
 import { authenticate } from '../accounts/signIns';
+import { addLifecycle } from './lifecycle';
 import { type Caller, FileStream, JsonText, type Route, type Services } from './route';
 
 declare module 'fastify' {
@@ -39,6 +40,7 @@ export async function addApi(app: FastifyInstance, routes: Route[], services: Se
     keyGenerator: ({ caller, ip }) => caller?.userId ?? ip,
   });
 
+  addLifecycle(app, services);
   for (const { endpoint, handle } of routes) {
     app.route({
       method: endpoint.method,
@@ -76,6 +78,5 @@ export async function addApi(app: FastifyInstance, routes: Route[], services: Se
       },
     });
   }
-  app.get('/api/health', () => ({ status: 'ok' }));
   app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
 }

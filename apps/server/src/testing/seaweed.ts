@@ -1,25 +1,22 @@
-/** A throwaway S3 server on loopback, from SeaweedFS if it is installed. */
-import { spawn } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
+/** A throwaway S3 server on loopback, from SeaweedFS. It needs no test runner, so the drill uses it too. */
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { CreateBucketCommand } from '@aws-sdk/client-s3';
-import { vi } from 'vitest';
 import which from 'which';
 import { freePort } from '../../../../scripts/postgres.js';
-import { skipForWantOf } from '../../../../scripts/prerequisites.js';
 import { s3ClientFor } from '../files/s3Storage';
 import { readSettings } from '../settings';
-import { scratchFolder } from './server';
+import { eventually } from './eventually';
 
 export const weed = which.sync('weed', { nothrow: true });
-if (!weed)
-  skipForWantOf(
-    'The storage tests on S3',
-    'Install SeaweedFS (conda-forge: seaweedfs), with weed on the PATH.',
-  );
+export const SEAWEED_ADVICE = 'Install SeaweedFS (conda-forge: seaweedfs), with weed on the PATH.';
 
 export async function startS3() {
-  const folder = scratchFolder();
+  const folder = mkdtempSync(join(tmpdir(), 'asthma-diary-s3-'));
   const credentials = [{ accessKey: 'test', secretKey: 'test-secret' }];
   writeFileSync(
     join(folder, 's3.json'),
@@ -42,7 +39,10 @@ export async function startS3() {
   };
   const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
   const server = spawn(weed, ['server', ...flags], { cwd: folder, stdio: 'ignore' });
-  const stop = () => server.kill('SIGKILL');
+  async function stop() {
+    if (server.kill('SIGKILL')) await once(server, 'exit');
+    rmSync(folder, { recursive: true, force: true });
+  }
   const env = {
     S3_BUCKET: 'diary',
     S3_ENDPOINT: `http://127.0.0.1:${ports['s3.port']}`,
@@ -51,14 +51,25 @@ export async function startS3() {
     FILE_KEY: 'ab'.repeat(32),
   };
   const client = s3ClientFor(readSettings(env).s3);
-  await vi
-    .waitFor(() => client.send(new CreateBucketCommand({ Bucket: env.S3_BUCKET })), {
-      timeout: 50_000,
-      interval: 500,
-    })
-    .catch((error) => {
-      stop();
+  await eventually(() => client.send(new CreateBucketCommand({ Bucket: env.S3_BUCKET }))).catch(
+    async (error) => {
+      await stop();
       throw error;
-    });
-  return { env, stop };
+    },
+  );
+
+  const addressOf = (part: string) => `127.0.0.1:${ports[`${part}.port`]}.${ports[`${part}.port.grpc`]}`;
+  /** Leaves the bucket as SeaweedFS's quota check leaves a full one: it takes nothing new, but still deletes. */
+  async function setFull(isFull: boolean) {
+    const shell = promisify(execFile)(
+      weed,
+      ['shell', `-master=${addressOf('master')}`, `-filer=${addressOf('filer')}`],
+      { cwd: folder, timeout: 50_000 },
+    );
+    shell.child.stdin.end(
+      `fs.configure -locationPrefix=/buckets/${env.S3_BUCKET}/ -readOnly=${isFull} -apply\n`,
+    );
+    await shell;
+  }
+  return { env, stop, setFull };
 }
