@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { newAddress, PASSWORD, signIn, signUp, submit, welcome } from './support/account';
 import {
   addReading,
   agree,
@@ -9,7 +9,6 @@ import {
   choose,
   field,
   heading,
-  onboard,
   openTab,
   startDiary,
   tap,
@@ -17,35 +16,7 @@ import {
 } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 
-const PASSWORD = 'quiet harbour lantern';
 const NEW_PASSWORD = 'seven green umbrellas';
-const newAddress = () => `${randomUUID()}@example.org`;
-
-async function welcome(page) {
-  await page.goto('/');
-  await page.getByRole('checkbox', { name: 'I understand' }).click();
-}
-
-async function submit(page, action: 'Create account' | 'Sign in', email: string, password = PASSWORD) {
-  if (!(await heading(page, action).isVisible())) await tap(page, action);
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(password);
-  if (action === 'Create account') await page.getByRole('checkbox', { name: /^I agree/ }).check();
-  await tap(page, action);
-}
-
-async function signUp(page, email = newAddress()) {
-  await welcome(page);
-  await submit(page, 'Create account', email);
-  await onboard(page, 500);
-  return email;
-}
-
-async function signIn(page, email: string) {
-  await welcome(page);
-  await submit(page, 'Sign in', email);
-  await expect(heading(page, 'Today')).toBeVisible();
-}
 
 async function openAccount(page) {
   await openTab(page, 'Settings');

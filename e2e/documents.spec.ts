@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { sampleFiles } from '@asthma-diary/core/sample/documents';
+import { signUp } from './support/account';
 import {
   addReading,
   agree,
@@ -8,7 +8,6 @@ import {
   button,
   field,
   heading,
-  onboard,
   openTab,
   startDiary,
   tap,
@@ -38,14 +37,7 @@ test('check 11: a plan added offline opens from a red reading, uploads later, an
   guard,
 }) => {
   guard.allow(/ERR_INTERNET_DISCONNECTED/);
-  await page.goto('/');
-  await page.getByRole('checkbox', { name: 'I understand' }).click();
-  await tap(page, 'Create account');
-  await field(page, 'E-mail').fill(`${randomUUID()}@example.org`);
-  await field(page, 'Password').fill('quiet harbour lantern');
-  await page.getByRole('checkbox', { name: /^I agree/ }).check();
-  await tap(page, 'Create account');
-  await onboard(page, 500);
+  await signUp(page);
   await appIsCached(page);
   await context.setOffline(true);
 

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { dwdFile, startOutside } from '../apps/server/src/testing/pollen';
+import { newAddress, submit, welcome } from './support/account';
 import { startServer } from './support/server';
 import {
   appIsCached,
@@ -40,13 +40,8 @@ test('check 9: offline, after a restart, 30 h old values are shown as stale with
       timeStyle: 'short',
     });
     await page.clock.setFixedTime(morning);
-    await page.goto(server.url);
-    await page.getByRole('checkbox', { name: 'I understand' }).click();
-    await tap(page, 'Create account');
-    await field(page, 'E-mail').fill(`${randomUUID()}@example.org`);
-    await field(page, 'Password').fill('quiet harbour lantern');
-    await page.getByRole('checkbox', { name: /^I agree/ }).check();
-    await tap(page, 'Create account');
+    await welcome(page, server.url);
+    await submit(page, 'Create account', newAddress());
     await onboard(page);
     await openPlace(page);
     await field(page, 'Postcode').fill('10115');

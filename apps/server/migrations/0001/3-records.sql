@@ -248,6 +248,25 @@ CREATE TABLE medicine_reminder_records (
 CREATE INDEX ON medicine_reminder_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('medicine_reminder_records');
 
+CREATE TABLE medicine_photo_records (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  position bigint NOT NULL,
+  person_id uuid NOT NULL,
+  version text COLLATE "C" NOT NULL,
+  "at" bigint,
+  "offset" bigint,
+  "precision" text,
+  "medicine_id" uuid,
+  "mime" text,
+  "size_bytes" bigint,
+  "sha256" text,
+  extra text,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON medicine_photo_records (user_id, position) WHERE position > 0;
+CALL own_rows_only('medicine_photo_records');
+
 CREATE TABLE measure_reminder_records (
   user_id uuid NOT NULL,
   id uuid NOT NULL,
@@ -511,6 +530,20 @@ BEGIN
       ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "medicine_id", "enabled", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."medicine_id", excluded."enabled", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
+  IF upserts ? 'medicinePhoto' THEN
+    WITH pushed AS MATERIALIZED (
+      SELECT r, head + n AS position, (SELECT version FROM medicine_photo_records WHERE (user_id, id) = (me, (r).id)) AS held
+      FROM (
+        SELECT literal::medicine_photo_records, n
+        FROM jsonb_array_elements_text(upserts -> 'medicinePhoto') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)
+    ), added AS (
+      INSERT INTO medicine_photo_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM pushed WHERE held IS NULL
+    ), changed AS (
+      INSERT INTO medicine_photo_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "at", "offset", "precision", "medicine_id", "mime", "size_bytes", "sha256", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."at", excluded."offset", excluded."precision", excluded."medicine_id", excluded."mime", excluded."size_bytes", excluded."sha256", excluded.extra)
+    ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
+  END IF;
   IF upserts ? 'measureReminder' THEN
     WITH pushed AS MATERIALIZED (
       SELECT r, head + n AS position, (SELECT version FROM measure_reminder_records WHERE (user_id, id) = (me, (r).id)) AS held
@@ -734,6 +767,18 @@ BEGIN
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
   END IF;
+  IF doomed IS NOT NULL THEN DELETE FROM medicine_photo_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  IF sweep_from = 0 OR upserts ? 'medicinePhoto' THEN
+    WITH gone AS (
+      DELETE FROM medicine_photo_records WHERE user_id = me AND id = ANY (ARRAY(
+        SELECT id FROM (SELECT * FROM medicine_photo_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
+        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+      RETURNING id, person_id, version
+    ) INSERT INTO deletions SELECT me, id, 'medicinePhoto', person_id, version, head + row_number() OVER () FROM gone
+      WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
   IF doomed IS NOT NULL THEN DELETE FROM measure_reminder_records WHERE user_id = me AND id = ANY (doomed); END IF;
   IF sweep_from = 0 OR upserts ? 'measureReminder' THEN
     WITH gone AS (
@@ -842,6 +887,10 @@ BEGIN
        concat_ws(',', '"medicineId":"' || "medicine_id"::text || '"', '"enabled":' || "enabled"::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM medicine_reminder_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
+    SELECT concat('{"kind":"medicinePhoto', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
+       concat_ws(',', '"at":' || "at"::text, '"offset":' || "offset"::text, '"precision":"' || "precision"::text || '"', '"medicineId":"' || "medicine_id"::text || '"', '"mime":"' || "mime"::text || '"', '"sizeBytes":' || "size_bytes"::text, '"sha256":' || to_json("sha256")::text, substr(left(extra, -1), 2)), '}}')
+     FROM (SELECT * FROM medicine_photo_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
+    UNION ALL
     SELECT concat('{"kind":"measureReminder', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
        concat_ws(',', '"readingType":"' || "reading_type"::text || '"', '"time":' || to_json("time")::text, '"days":' || "days"::text, '"enabled":' || "enabled"::text, '"since":' || "since"::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM measure_reminder_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
@@ -877,6 +926,7 @@ CREATE FUNCTION record_bytes(me uuid) RETURNS bigint LANGUAGE sql STABLE RETURN
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM schedule_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM stock_change_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM medicine_reminder_records AS held WHERE user_id = me) +
+  (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM medicine_photo_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM measure_reminder_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM dose_records AS held WHERE user_id = me) +
   (SELECT coalesce(sum(pg_column_size(held.*)), 0) FROM pollen_day_records AS held WHERE user_id = me) +
@@ -897,6 +947,7 @@ CREATE PROCEDURE delete_records(me uuid) LANGUAGE sql BEGIN ATOMIC
   DELETE FROM schedule_records WHERE user_id = me;
   DELETE FROM stock_change_records WHERE user_id = me;
   DELETE FROM medicine_reminder_records WHERE user_id = me;
+  DELETE FROM medicine_photo_records WHERE user_id = me;
   DELETE FROM measure_reminder_records WHERE user_id = me;
   DELETE FROM dose_records WHERE user_id = me;
   DELETE FROM pollen_day_records WHERE user_id = me;

@@ -17,7 +17,7 @@ export const bundledRows = families.flatMap(({ products, ...family }) =>
     name,
     strength,
     packSizes,
-    codes: codes?.split(' ') ?? [],
+    codes: codes?.split(/\s+/) ?? [],
   })),
 );
 

@@ -15,5 +15,5 @@ export type FileFacts = z.infer<z.ZodObject<typeof fileFields>>;
 export type Mime = FileFacts['mime'];
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-export const fileKinds = ['document'] as const satisfies Kind[];
+export const fileKinds = ['document', 'medicinePhoto'] as const satisfies Kind[];
 export type FileRecord = DiaryRecord<(typeof fileKinds)[number]>;

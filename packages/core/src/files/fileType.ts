@@ -33,7 +33,7 @@ const endingOf = (name: string) => ENDINGS.find(([, ending]) => ending.test(name
 export const withoutEnding = (name: string): string => name.replace(endingOf(name)?.[1] ?? '', '');
 
 export type FileProblem =
-  | { cause: 'empty' | 'unsupported' }
+  | { cause: 'empty' | 'unsupported' | 'notAPicture' }
   | { cause: 'tooLarge'; sizeBytes: number }
   | { cause: 'misnamed'; named: FileType; actual?: FileType }
   | { cause: 'unreadable'; actual: FileType };

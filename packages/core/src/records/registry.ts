@@ -6,6 +6,7 @@ import { documentSchema } from '../documents/document';
 import { doseSchema } from '../doses/dose';
 import { lowReadingSchema } from '../emergency/lowReading';
 import { medicineSchema } from '../medicines/medicine';
+import { medicinePhotoSchema } from '../medicines/photo';
 import { scheduleSchema } from '../medicines/schedule';
 import { personSchema } from '../people/person';
 import { actionPlanSchema } from '../plan/actionPlan';
@@ -38,6 +39,7 @@ export const registry = {
   schedule: { schema: scheduleSchema, parent: 'medicine' },
   stockChange: { schema: stockChangeSchema, parent: 'medicine' },
   medicineReminder: { schema: medicineReminderSchema, parent: 'medicine' },
+  medicinePhoto: { schema: medicinePhotoSchema, parent: 'medicine' },
   measureReminder: { schema: measureReminderSchema },
   dose: { schema: doseSchema, parent: 'medicine' },
   pollenDay: { schema: keptDaySchema },

@@ -5,6 +5,7 @@ import type { DiaryRecord } from '../records/registry';
 import { DAY } from '../time/dates';
 import { momentAt } from '../time/moment';
 import type { Language } from '../wording/messages';
+import { inhalerPictures } from './inhalerPictures';
 import type { Story } from './story';
 
 /** A title, then a heading and a line for each zone. The plan names no dose: nobody may take it for theirs. */
@@ -60,6 +61,25 @@ const factsOf = (mime: Mime, bytes: Bytes): FileFacts => ({
   sha256: bytesToHex(sha256(bytes)),
 });
 
+const pictures = () => inhalerPictures.map((base64) => latin1Bytes(atob(base64)));
+
+export function samplePhotos({ now, personId, newId }: Story, records: DiaryRecord[]): DiaryRecord[] {
+  const inhalers = records.filter((record) => record.kind === 'medicine' && record.form === 'inhaler');
+  return pictures().flatMap((bytes, index) => {
+    const medicineId = inhalers[index]?.id;
+    return medicineId
+      ? {
+          kind: 'medicinePhoto',
+          id: newId(),
+          personId,
+          medicineId,
+          ...momentAt(now),
+          ...factsOf('image/png', bytes),
+        }
+      : [];
+  });
+}
+
 export const sampleDocuments = ({ now, language, personId, newId }: Story): DiaryRecord[] => [
   {
     kind: 'document',
@@ -74,4 +94,4 @@ export const sampleDocuments = ({ now, language, personId, newId }: Story): Diar
 
 /** The files that the sample's records describe, by checksum. */
 export const sampleFiles = (language: Language): Map<string, Bytes> =>
-  new Map([planPdf(language)].map((bytes) => [bytesToHex(sha256(bytes)), bytes]));
+  new Map([planPdf(language), ...pictures()].map((bytes) => [bytesToHex(sha256(bytes)), bytes]));

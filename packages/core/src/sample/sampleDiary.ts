@@ -1,5 +1,5 @@
 import type { DiaryRecord } from '../records/registry';
-import { sampleDocuments } from './documents';
+import { sampleDocuments, samplePhotos } from './documents';
 import { sampleMedicines } from './medicines';
 import { samplePlan } from './plan';
 import { SAMPLE_PLACE, samplePollen } from './pollen';
@@ -29,5 +29,6 @@ export function sampleDiary(options: SampleOptions): DiaryRecord[] {
     ...samplePlan(story),
     ...sampleDocuments(story),
   ];
+  records.push(...samplePhotos(story, records));
   return records.filter((record) => !('at' in record) || record.at <= options.now);
 }

@@ -11,6 +11,7 @@ import * as emergency from './messages/emergency';
 import * as files from './messages/files';
 import * as medicines from './messages/medicines';
 import * as notice from './messages/notice';
+import * as packs from './messages/packs';
 import * as plan from './messages/plan';
 import * as pollen from './messages/pollen';
 import * as premium from './messages/premium';
@@ -34,6 +35,7 @@ const subjects = {
   files,
   medicines,
   notice,
+  packs,
   plan,
   pollen,
   premium,

@@ -1,14 +1,16 @@
 import { CATALOG_QUERY_LENGTH, catalogApi } from '@asthma-diary/core/api/catalog';
 import { bundledByCode } from '@asthma-diary/core/catalog/bundled';
-import type { CatalogProduct } from '@asthma-diary/core/catalog/product';
+import { type CatalogProduct, unknownProduct, withoutStrength } from '@asthma-diary/core/catalog/product';
 import { typedCode } from '@asthma-diary/core/catalog/productCode';
 import { searchBundled } from '@asthma-diary/core/catalog/search';
 import { describeMedicine } from '@asthma-diary/core/medicines/describe';
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { Button } from '@/ui/Button';
+import { Button, SideBySide } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Footnote, Section } from '@/ui/layout';
 import { Row, RowGroup } from '@/ui/Row';
@@ -17,8 +19,9 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useWording } from '@/ui/wording';
 import { request } from '../diary/diaries';
-import { addMedicine } from '../medicines/form/MedicineForm';
+import { addMedicine } from '../medicines/form/newMedicine';
 import { formIcons } from '../medicines/formIcons';
+import { CameraDeniedNotice, useCameraDenied } from '../scanning/cameraAccess';
 
 const SHOWN = 20;
 const TYPING_PAUSE_MS = 250;
@@ -52,8 +55,7 @@ function Products({ products, official }: { products: CatalogProduct[]; official
           ]
             .filter(Boolean)
             .join(' · ')}
-          // The German list's strengths often differ from the box, so they are never filled in.
-          onPress={() => addMedicine(official ? { ...product, strength: '' } : product)}
+          onPress={() => addMedicine(official ? withoutStrength(product) : product)}
         />
       ))}
     </RowGroup>
@@ -72,25 +74,29 @@ export function CatalogScreen() {
       : searchBundled(query, wording);
   }, [query, wording]);
   const official = useOfficialLists(query);
+  const cameraDenied = useCameraDenied();
   const more = official.data ?? [];
 
   function enterManually() {
     const code = typedCode(query);
-    addMedicine({
-      name: code ? '' : query,
-      strength: '',
-      substance: '',
-      form: 'inhaler',
-      packSizes: [],
-      code,
-    });
+    addMedicine({ ...unknownProduct, name: code ? '' : query, code });
   }
 
   return (
     <Screen
       title={t('medicines.add')}
       footer={
-        <Button look="tinted" icon={PencilLine} label={t('catalog.manually')} onPress={enterManually} />
+        <SideBySide>
+          {!cameraDenied && (
+            <Button
+              look="tinted"
+              icon={ScanBarcode}
+              label={t('packs.scan.title')}
+              onPress={() => router.navigate('/medicine/scan')}
+            />
+          )}
+          <Button look="tinted" icon={PencilLine} label={t('catalog.manually')} onPress={enterManually} />
+        </SideBySide>
       }
     >
       <TextField
@@ -103,6 +109,7 @@ export function CatalogScreen() {
         autoCorrect={false}
         autoFocus
       />
+      {cameraDenied && !query && <CameraDeniedNotice />}
       {bundled.length > 0 && <Products products={bundled} />}
       {more.length > 0 && (
         <Section title={t('catalog.official')}>

@@ -9,7 +9,8 @@ import { FormChoice, FormText } from '@/ui/form/fields';
 import { useWording } from '@/ui/wording';
 import { RecordEditor } from '../diary/RecordEditor';
 import { useDiary, useDiaryQuery } from '../diary/useDiary';
-import { type ChosenFile, FileField } from './FileField';
+import { FileField } from './FileField';
+import type { ChosenFile } from './useFilePicker';
 
 function DocumentForm({ document, first }: { document?: DiaryRecord<'document'>; first: boolean }) {
   const { t } = useWording();

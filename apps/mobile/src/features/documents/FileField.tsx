@@ -1,21 +1,15 @@
-import { type PreparedFile, prepareFile } from '@asthma-diary/client/files/prepareFile';
-import { describeFileProblem, describeSize, typeNames } from '@asthma-diary/core/files/describeFile';
+import { describeSize, typeNames } from '@asthma-diary/core/files/describeFile';
 import { MAX_FILE_BYTES } from '@asthma-diary/core/files/file';
-import { FileRefused } from '@asthma-diary/core/files/fileType';
 import Camera from 'lucide-react-native/icons/camera';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
-import { CameraDenied, type FileSource, pickFile } from '@/platform/pickFile';
-import { checksum } from '@/platform/transfer';
 import { Button, SideBySide } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Footnote } from '@/ui/layout';
 import { Row, RowGroup } from '@/ui/Row';
 import { useWording } from '@/ui/wording';
-
-export type ChosenFile = PreparedFile & { name?: string };
+import { type ChosenFile, useFilePicker } from './useFilePicker';
 
 const sources = [
   ['chooseFile', FolderOpen],
@@ -26,23 +20,7 @@ const sources = [
 export function FileField({ file, onChange }: { file?: ChosenFile; onChange(file: ChosenFile): void }) {
   const wording = useWording();
   const { t } = wording;
-  const [problem, setProblem] = useState<string>();
-  const [preparing, setPreparing] = useState(false);
-
-  async function choose(source: FileSource): Promise<void> {
-    try {
-      const picked = await pickFile(source);
-      if (!picked) return;
-      setProblem(undefined);
-      setPreparing(true);
-      onChange({ ...(await prepareFile(picked, checksum)), name: picked.name });
-    } catch (error) {
-      if (error instanceof FileRefused) setProblem(describeFileProblem(error.problem, wording));
-      else
-        setProblem(t(error instanceof CameraDenied ? 'files.problem.cameraDenied' : 'files.problem.notRead'));
-    }
-    setPreparing(false);
-  }
+  const { choose, preparing, problem } = useFilePicker(onChange);
 
   const hint = t('documents.form.fileHint', { max: describeSize(MAX_FILE_BYTES, wording) });
   return (

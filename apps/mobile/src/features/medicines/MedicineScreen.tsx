@@ -24,6 +24,7 @@ import { useDiary } from '../diary/useDiary';
 import { AsNeededButtons } from '../doses/AsNeededButtons';
 import { DoseCards } from '../doses/DoseCards';
 import { DoseLog } from '../doses/DoseLog';
+import { PhotoRow } from '../photos/PhotoRow';
 import { MedicineReminderSwitch } from '../reminders/MedicineReminderSwitch';
 import { StockSection } from '../stock/StockSection';
 import { formIcons } from './formIcons';
@@ -114,6 +115,7 @@ function Details({ status }: { status: MedicineStatus }) {
         {!archived && regimen.slots.length > 0 && (
           <MedicineReminderSwitch medicine={medicine} title={t('reminders.remindMe')} />
         )}
+        <PhotoRow medicine={medicine} />
       </RowGroup>
       {!archived && regimen.asNeeded && (
         <AsNeededButtons medicine={medicine} amount={regimen.asNeeded} reliever={regimen.reliever} />

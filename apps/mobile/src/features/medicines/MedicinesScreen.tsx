@@ -7,6 +7,7 @@ import {
 import type { MedicineStatus } from '@asthma-diary/core/medicines/status';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '@/ui/Button';
@@ -17,7 +18,7 @@ import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useWording } from '@/ui/wording';
-import { formIcons } from './formIcons';
+import { MedicinePicture, usePhotos } from '../photos/MedicinePicture';
 import { openMedicine, useMedicines } from './useMedicines';
 
 function MedicineRow({ status: { medicine, regimen, stock, archived, rivals } }: { status: MedicineStatus }) {
@@ -29,7 +30,7 @@ function MedicineRow({ status: { medicine, regimen, stock, archived, rivals } }:
       : current && describeWarning(current, medicine.form, wording);
   return (
     <Row
-      icon={formIcons[medicine.form]}
+      leading={<MedicinePicture medicine={medicine} size={48} />}
       title={describeMedicine(medicine)}
       onPress={() => openMedicine(medicine.id)}
       detail={
@@ -59,6 +60,7 @@ const Rows = ({ medicines }: { medicines: MedicineStatus[] }) => (
 
 export function MedicinesScreen() {
   const { t } = useWording();
+  const hasPhotos = Boolean(usePhotos()?.size);
   const add = (
     <Button icon={Plus} label={t('medicines.add')} onPress={() => router.navigate('/medicine/add')} />
   );
@@ -88,6 +90,14 @@ export function MedicinesScreen() {
                 <>
                   <Rows medicines={current} />
                   {add}
+                  {hasPhotos && (
+                    <Button
+                      look="plain"
+                      icon={LayoutGrid}
+                      label={t('packs.photo.all')}
+                      onPress={() => router.navigate('/medicine/photos')}
+                    />
+                  )}
                 </>
               ) : (
                 <Card>

@@ -4,6 +4,7 @@ import { parseDecimal, plainUnit } from '@asthma-diary/core/readings/typedValue'
 import { optionalText } from '@asthma-diary/core/records/fields';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { type StockChange, stockChangeSchema } from '@asthma-diary/core/stock/stock';
+import { localDateSchema } from '@asthma-diary/core/time/moment';
 import { resolveMoment } from '@asthma-diary/core/time/typedMoment';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -29,11 +30,12 @@ interface Props {
 function StockForm({ medicine, change, stored, lastPack }: Props) {
   const { t, format } = useWording();
   const { store } = useDiary();
+  const scanned = localDateSchema.safeParse(useLocalSearchParams().expiry).data;
   const start = stored ?? (change === 'pack' ? lastPack : undefined);
   const form = useForm({
     defaultValues: {
       units: start ? format.number(start.units) : '',
-      expiry: stored?.expiry ?? '',
+      expiry: stored?.expiry ?? scanned ?? '',
       when: null,
     },
   });

@@ -5,7 +5,7 @@ export type Substance = keyof Messages['catalog']['substance'];
 
 /**
  * `strength` is written with a decimal point, in the order of the family's substances. `packSizes` counts the
- * units in one inhaler or box. `codes` holds country and PZN of some packs, separated by spaces.
+ * units in one inhaler or box. `codes` holds country and PZN of some packs, separated by white space.
  */
 type Row = [name: string, strength: string, packSizes: number[], codes?: string];
 

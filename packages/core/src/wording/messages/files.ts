@@ -9,6 +9,7 @@ export const en = {
     unsupported: 'This is not a PDF, JPEG or PNG. Save it as one of these, or take a photo of it.',
     misnamed: 'This file is named as a {{named}} but is a {{actual}}. Correct the ending of its name.',
     notAsNamed: 'This file is named as a {{named}} but is not one. It may be damaged.',
+    notAPicture: 'This is not a picture. Take or pick a photo.',
     damagedImage: 'This picture is damaged and cannot be opened.',
     heic: 'This HEIC photo cannot be opened here. Add it in the phone app, or save it as a JPEG.',
     notRead: 'This file could not be read. Try again.',
@@ -37,6 +38,7 @@ export const de: typeof en = {
     misnamed:
       'Diese Datei ist als {{named}} benannt, ist aber ein {{actual}}. Korrigieren Sie die Endung des Namens.',
     notAsNamed: 'Diese Datei ist als {{named}} benannt, ist aber keines. Vielleicht ist sie beschädigt.',
+    notAPicture: 'Das ist kein Bild. Nehmen Sie ein Foto auf oder wählen Sie eines.',
     damagedImage: 'Dieses Bild ist beschädigt und lässt sich nicht öffnen.',
     heic: 'Dieses HEIC-Foto lässt sich hier nicht öffnen. Fügen Sie es in der Handy-App hinzu oder speichern Sie es als JPEG.',
     notRead: 'Diese Datei ließ sich nicht lesen. Versuchen Sie es erneut.',

@@ -1,6 +1,5 @@
 import { loadSchedules } from '@asthma-diary/client/medicines/loadMedicines';
 import { saveMedicine } from '@asthma-diary/client/medicines/saveMedicine';
-import type { CatalogProduct } from '@asthma-diary/core/catalog/product';
 import {
   LOW_STOCK_DAYS,
   lowStockLimitsOf,
@@ -31,6 +30,7 @@ import { useDiary, useSnapshot } from '../../diary/useDiary';
 import { AmountField } from '../../doses/AmountField';
 import { askOnceForNotifications } from '../../reminders/reminders';
 import { CourseFields } from './CourseFields';
+import { chosenProduct, type NewProduct } from './newMedicine';
 import { SlotFields } from './SlotFields';
 import {
   canRelieve,
@@ -44,7 +44,7 @@ import {
 
 interface Props {
   stored?: { medicine: DiaryRecord<'medicine'>; regimen: Regimen };
-  product?: CatalogProduct;
+  product?: NewProduct;
 }
 
 const FOLDED = [
@@ -62,7 +62,7 @@ function useMedicineValues({ stored, product }: Props) {
   const { format } = useWording();
   const { store } = useDiary();
   const [defaultValues] = useState((): Values => {
-    const { name = '', strength, form = 'inhaler', role, packSizes = [] } = product ?? {};
+    const { name = '', strength, form = 'inhaler', role, packSizes = [], expiry = '' } = product ?? {};
     const values = valuesOf(
       stored?.medicine ?? { name, strength, form },
       stored?.regimen ?? usualRegimen(form, role, store.newId),
@@ -74,7 +74,7 @@ function useMedicineValues({ stored, product }: Props) {
         : slotValuesOf(usualRegimen(values.form, 'controller', store.newId), format);
     // Of several pack sizes none is guessed.
     const rhythm = !stored && form === 'injection' ? 'interval' : values.rhythm;
-    return { ...values, slots, rhythm, stock: packSizes.length === 1 ? String(packSizes[0]) : '' };
+    return { ...values, slots, rhythm, expiry, stock: packSizes.length === 1 ? String(packSizes[0]) : '' };
   });
   return useForm({ defaultValues });
 }
@@ -85,12 +85,14 @@ function MedicineForm({ stored, product }: Props) {
   const today = useToday();
   const form = useMedicineValues({ stored, product });
   const { errors } = form.formState;
-  const [use, kind] = form.watch(['use', 'form']);
+  const [use, kind, expiry] = form.watch(['use', 'form', 'expiry']);
   const units = plainUnit(t(`medicines.unit.${kind}`), 1);
   const sizes =
     product && product.packSizes.length > 1
       ? t('catalog.packSizes', { sizes: product.packSizes.join(', ') })
       : undefined;
+
+  const expiryField = <FormDate name="expiry" label={t('medicines.stock.expiry')} optional />;
 
   /** A tablet must not inherit an inhaler's "2, twice a day". Times that the person has changed stay. */
   function onFormChosen(chosen: Values['form']) {
@@ -132,7 +134,7 @@ function MedicineForm({ stored, product }: Props) {
       onDone={stored ? undefined : () => router.dismissTo('/medicines')}
     >
       {product && (product.substance || product.packSizes.length > 0 || product.code) ? (
-        <Notice icon={ScanSearch} title={t('medicines.field.check')} />
+        <Notice icon={ScanSearch} title={t(product.name ? 'medicines.field.check' : 'packs.scan.unknown')} />
       ) : null}
       <FormText
         name="name"
@@ -191,16 +193,18 @@ function MedicineForm({ stored, product }: Props) {
           hint={sizes ?? t('medicines.field.stockHint')}
           range={STOCK_UNITS}
           unit={units}
-          optional
+          // An expiry date belongs to a pack, and would be lost without one.
+          optional={!expiry}
         />
       )}
+      {product?.expiry && expiryField}
       <Fold
         label={t('medicines.field.more')}
         startsOpen={Boolean(stored?.regimen.weekdays ?? stored?.regimen.start ?? stored?.regimen.end)}
         heldOpen={(kind === 'injection' && use !== 'asNeeded') || FOLDED.some((name) => errors[name])}
       >
         {use !== 'asNeeded' && <CourseFields />}
-        {!stored && <FormDate name="expiry" label={t('medicines.stock.expiry')} optional />}
+        {!stored && !product?.expiry && expiryField}
         {use !== 'asNeeded' && (
           <FormNumber
             name="lowStockDays"
@@ -231,18 +235,10 @@ function StoredMedicineForm({ medicine }: { medicine: DiaryRecord<'medicine'> })
   return <Loaded query={query}>{(regimen) => <MedicineForm stored={{ medicine, regimen }} />}</Loaded>;
 }
 
-/** Opens the form for a new medicine. The product waits here, so that its name stays out of the address bar. */
-let chosenProduct: CatalogProduct | undefined;
-
-export function addMedicine(product?: CatalogProduct): void {
-  chosenProduct = product;
-  router.navigate('/medicine/edit');
-}
-
 export const MedicineEditor = () => (
   <RecordEditor kind="medicine">
     {(medicine) =>
-      medicine ? <StoredMedicineForm medicine={medicine} /> : <MedicineForm product={chosenProduct} />
+      medicine ? <StoredMedicineForm medicine={medicine} /> : <MedicineForm product={chosenProduct()} />
     }
   </RecordEditor>
 );

@@ -1,0 +1,2 @@
+/** Phones bring their own reader. */
+export async function prepareScanner(): Promise<void> {}
