@@ -78,7 +78,7 @@ test('check 8: Scan code shows the paywall, and after the purchase reads a pack'
   await scan(page);
   await tap(page, 'Record a new pack');
   await tap(page, 'Save');
-  await expect(text(page, /240 puffs/)).toBeVisible();
+  await expect(text(page, '240 puffs left')).toBeVisible();
 
   showToCamera({ bcid: 'ean13', text: '9088882444236' });
   await scan(page);
@@ -121,7 +121,7 @@ test('a photo needs premium, and stays visible after a refund', async ({ page })
   await expect(button(page, 'Change the photo')).toBeVisible();
   await tap(page, 'Delete photo');
   await agree(page, 'Delete');
-  await expect(page.locator('img')).toHaveCount(0);
+  await expect(page.getByRole('img', { name: 'Photo of Spray' })).toHaveCount(0);
 });
 
 test('with the camera denied, scanning and new photos are hidden', async ({ page, context }) => {
