@@ -1,14 +1,13 @@
 import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { Command } from 'commander';
 import { storeList } from '../catalog/catalog';
 import { MAX_LIST_MB, readOfficialList } from '../catalog/lists';
 import { openDatabase } from '../db/openDatabase';
 import { readSettings } from '../settings';
+import { pathAsTyped } from './files/fileSource';
 
 async function importList(file: string): Promise<void> {
-  // `npm run` changes to the checkout's root, and keeps where it was called from here.
-  const path = resolve(process.env.npm_lifecycle_event === 'cli' ? (process.env.INIT_CWD ?? '') : '', file);
+  const path = pathAsTyped(file);
   const found = await stat(path).catch(() => undefined);
   if (!found?.isFile()) throw new Error(`There is no file at ${path}.`);
   if (found.size > MAX_LIST_MB * 1e6) throw new Error(`${file} is larger than ${MAX_LIST_MB} MB.`);

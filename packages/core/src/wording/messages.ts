@@ -8,6 +8,7 @@ import * as devices from './messages/devices';
 import * as diary from './messages/diary';
 import * as documents from './messages/documents';
 import * as emergency from './messages/emergency';
+import * as exchange from './messages/exchange';
 import * as files from './messages/files';
 import * as medicines from './messages/medicines';
 import * as notice from './messages/notice';
@@ -32,6 +33,7 @@ const subjects = {
   diary,
   documents,
   emergency,
+  exchange,
   files,
   medicines,
   notice,
