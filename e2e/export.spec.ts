@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { readPdf } from '@asthma-diary/report/testing/pdf';
+import { downloadPdf } from './support/pdf';
 import {
   addReading,
   agree,
@@ -15,12 +14,6 @@ import {
   text,
 } from './support/steps';
 import { expect, test } from './support/test';
-
-async function downloadPdf(page) {
-  const download = page.waitForEvent('download');
-  await tap(page, 'Download PDF');
-  return readPdf(await readFile(await (await download).path()));
-}
 
 test('check 10: the PDF lists 10 readings and 2 symptom entries with a chart, offline too', async ({
   page,

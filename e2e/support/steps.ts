@@ -62,7 +62,7 @@ export async function addReading(
     await tap(page, 'More details');
     await field(page, 'Note').fill(note);
   }
-  await tap(page, 'Save');
+  await tap(page, /^Save( for .*)?$/);
   await expect(heading(page, 'Today')).toBeVisible();
   // The browser's history follows a moment later, and a reload would go by that.
   await expect(page).toHaveURL('/');

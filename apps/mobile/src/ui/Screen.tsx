@@ -7,6 +7,7 @@ import { setPageTitle } from '@/platform/page';
 import { IconButton } from './Button';
 import { Column, Footnote, Inline } from './layout';
 import { goBack } from './navigation';
+import { useOwner } from './owner';
 import { Text } from './Text';
 import { COLUMN_WIDTH, space, themedStyles } from './theme';
 import { ToastHost } from './toast';
@@ -29,6 +30,7 @@ export interface ScreenProps {
 export function Screen({ title, subtitle, top, action, footer, list, children }: ScreenProps) {
   const { t } = useWording();
   const styles = useStyles();
+  const owner = useOwner();
   // Inside the tabs, the tab bar has already taken the bottom inset.
   const insets = useSafeAreaInsets();
   useFocusEffect(useCallback(() => setPageTitle(`${title} – ${t('common.appName')}`), [title, t]));
@@ -54,11 +56,17 @@ export function Screen({ title, subtitle, top, action, footer, list, children }:
               <Text variant={top ? 'title' : 'section'} heading={1}>
                 {title}
               </Text>
+              {owner && !owner.switcher && (
+                <Text variant="secondary" color="accent" strong numberOfLines={1}>
+                  {owner.name}
+                </Text>
+              )}
               {subtitle && <Footnote>{subtitle}</Footnote>}
             </View>
             {action && <View>{action}</View>}
           </Inline>
         </Inline>
+        {owner?.switcher && <View style={[styles.column, styles.switcher]}>{owner.switcher}</View>}
         <View style={styles.fill}>
           {list ? (
             <View style={[styles.column, styles.fill]}>{children}</View>
@@ -90,6 +98,7 @@ const useStyles = themedStyles((colors) => ({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   topHeader: { paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.s },
   header: { paddingLeft: space.xs, paddingRight: space.l, paddingVertical: space.xs },
+  switcher: { paddingHorizontal: space.l, paddingBottom: space.xs },
   titles: { flex: 1, rowGap: 0 },
   title: { flexShrink: 1 },
   content: { paddingHorizontal: space.l, paddingTop: space.xs },

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { confirm } from './confirm';
+import { useOwner } from './owner';
 import { showToast } from './toast';
 import { useWording } from './wording';
 
@@ -37,8 +38,12 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => Promi
 export function useUndoToast(): (message: string, undo: () => Promise<unknown>) => void {
   const { t } = useWording();
   const showFailure = useWriteFailure();
+  const owner = useOwner();
   return (message, undo) =>
-    showToast({ message, action: { label: t('common.undo'), onPress: () => undo().catch(showFailure) } });
+    showToast({
+      message: owner ? `${owner.name}: ${message}` : message,
+      action: { label: t('common.undo'), onPress: () => undo().catch(showFailure) },
+    });
 }
 
 /** Asks before something is deleted for good. */

@@ -10,6 +10,9 @@ CREATE TABLE person_records (
   "name" text,
   "birth_date" text,
   "height_cm" bigint,
+  "added_at" bigint,
+  "symptoms_only" boolean,
+  "best_reviewed_at" bigint,
   "pollen_place" jsonb,
   "allergens" jsonb,
   "pollen_alerts" boolean,
@@ -356,10 +359,10 @@ BEGIN
         FROM jsonb_array_elements_text(upserts -> 'person') WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
-      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM pushed WHERE held IS NULL
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."added_at", (r)."symptoms_only", (r)."best_reviewed_at", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM pushed WHERE held IS NULL
     ), changed AS (
-      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM pushed WHERE (r).version > held
-      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "birth_date", "height_cm", "pollen_place", "allergens", "pollen_alerts", "questions", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."birth_date", excluded."height_cm", excluded."pollen_place", excluded."allergens", excluded."pollen_alerts", excluded."questions", excluded.extra)
+      INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."added_at", (r)."symptoms_only", (r)."best_reviewed_at", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM pushed WHERE (r).version > held
+      ON CONFLICT (user_id, id) DO UPDATE SET (position, person_id, version, "name", "birth_date", "height_cm", "added_at", "symptoms_only", "best_reviewed_at", "pollen_place", "allergens", "pollen_alerts", "questions", extra) = (excluded.position, excluded.person_id, excluded.version, excluded."name", excluded."birth_date", excluded."height_cm", excluded."added_at", excluded."symptoms_only", excluded."best_reviewed_at", excluded."pollen_place", excluded."allergens", excluded."pollen_alerts", excluded."questions", excluded.extra)
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;
   IF upserts ? 'personalBest' THEN
@@ -836,7 +839,7 @@ RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN (SELECT coalesce(string_agg(envelope, ','), '') FROM (
     SELECT concat('{"kind":"person', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',
-       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, '"pollenPlace":' || "pollen_place"::text, '"allergens":' || "allergens"::text, '"pollenAlerts":' || "pollen_alerts"::text, '"questions":' || to_json("questions")::text, substr(left(extra, -1), 2)), '}}')
+       concat_ws(',', '"name":' || to_json("name")::text, '"birthDate":' || to_json("birth_date")::text, '"heightCm":' || "height_cm"::text, '"addedAt":' || "added_at"::text, '"symptomsOnly":' || "symptoms_only"::text, '"bestReviewedAt":' || "best_reviewed_at"::text, '"pollenPlace":' || "pollen_place"::text, '"allergens":' || "allergens"::text, '"pollenAlerts":' || "pollen_alerts"::text, '"questions":' || to_json("questions")::text, substr(left(extra, -1), 2)), '}}')
      FROM (SELECT * FROM person_records WHERE user_id = me AND position > 0 AND position > seen AND position <= records_end ORDER BY position) AS found
     UNION ALL
     SELECT concat('{"kind":"personalBest', '","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":{',

@@ -31,8 +31,7 @@ export function createAccounts(diaries: Diaries, { request, databases }: Platfor
   async function keepWithoutAccount({ store }: OpenedDiary): Promise<void> {
     const local = await diaries.connect('local');
     try {
-      const [person] = await local.list('person');
-      await moveDiary(store, local, person?.id ?? local.newId());
+      await moveDiary(store, local, local.newId());
     } finally {
       await local.close();
     }

@@ -41,8 +41,10 @@ export async function listDocuments(store: Store, personId?: string): Promise<Li
 }
 
 /** Newest first, but one that opens offline comes before one that has yet to arrive. */
-export async function listEmergencyPlans(store: Store): Promise<DiaryRecord<'document'>[]> {
-  const plans = (await listDocuments(store)).filter(({ document }) => document.category === 'emergencyPlan');
+export async function listEmergencyPlans(store: Store, personId: string): Promise<DiaryRecord<'document'>[]> {
+  const plans = (await listDocuments(store, personId)).filter(
+    ({ document }) => document.category === 'emergencyPlan',
+  );
   return [...plans.filter(({ upload }) => upload), ...plans.filter(({ upload }) => !upload)].map(
     ({ document }) => document,
   );

@@ -3,6 +3,7 @@
 import { describeAmount } from '@asthma-diary/core/medicines/describe';
 import { isAnswered, occurrences } from '@asthma-diary/core/medicines/occurrences';
 import type { MedicineStatus } from '@asthma-diary/core/medicines/status';
+import { namesOf } from '@asthma-diary/core/people/family';
 import { openMeasurements } from '@asthma-diary/core/reminders/measurements';
 import {
   type Notice,
@@ -16,6 +17,7 @@ import { addDays, type DateRange, type LocalDate } from '@asthma-diary/core/time
 import { todayAt } from '@asthma-diary/core/time/moment';
 import type { Wording } from '@asthma-diary/core/wording/wording';
 import { loadHistory, loadMedicines } from '../medicines/loadMedicines';
+import { listPeople } from '../people/people';
 import { pollenNotices } from '../pollen/localAlerts';
 import type { Reader } from '../store/reader';
 import type { Store } from '../store/store';
@@ -35,7 +37,7 @@ export interface PlanOptions {
 
 export async function loadOpenMeasurements(reader: Reader, personId: string, from: LocalDate, to: LocalDate) {
   const reminders = await reader.list('measureReminder', { personId });
-  if (reminders.length === 0) return [];
+  if (reminders.length === 0 || (await reader.get('person', personId))?.symptomsOnly) return [];
   return openMeasurements(
     reminders,
     await reader.list('reading', { personId, range: { from: addDays(from, -1) } }),
@@ -96,7 +98,8 @@ export async function loadPlan(store: Store, options: PlanOptions): Promise<Plan
   const medicines = await loadMedicines(store);
   const prompts = await dosePrompts(store, medicines, range, options);
   const notices = await lowStockNotices(store, medicines, options);
-  for (const { id: personId } of await store.list('person')) {
+  const people = await listPeople(store);
+  for (const { id: personId } of people) {
     const againAt = await measureAgainAt(store, personId);
     if (againAt) {
       notices.push({
@@ -136,6 +139,7 @@ export async function loadPlan(store: Store, options: PlanOptions): Promise<Plan
     now: store.now(),
     prompts,
     notices,
+    names: namesOf(people, wording.t),
     snoozes: (await store.note<Snoozes>(SNOOZES_NOTE)) ?? {},
     wording,
   });

@@ -4,7 +4,7 @@ import { allergens } from '../pollen/scale';
 import { plainUnit } from '../readings/typedValue';
 import { nameSchema } from '../records/fields';
 import { type LocalDate, yearsBetween } from '../time/dates';
-import { localDateSchema } from '../time/moment';
+import { localDateSchema, momentFields } from '../time/moment';
 
 export const HEIGHT_CM = { min: 40, max: 250 };
 export const HEIGHT_UNIT = plainUnit('cm');
@@ -15,6 +15,12 @@ export const personSchema = z.object({
   name: nameSchema.optional(),
   birthDate: localDateSchema.optional(),
   heightCm: z.int().min(HEIGHT_CM.min).max(HEIGHT_CM.max).optional(),
+  /** The first person has none. */
+  addedAt: momentFields.at.optional(),
+  /** Nothing asks this person to measure. */
+  symptomsOnly: z.boolean().optional(),
+  /** When a carer last said that a child's personal best still holds. */
+  bestReviewedAt: momentFields.at.optional(),
   pollenPlace: placeSchema.optional(),
   allergens: z.array(z.enum(allergens)).max(allergens.length).optional(),
   pollenAlerts: z.boolean().optional(),

@@ -6,7 +6,7 @@ import { groups } from 'd3-array';
 import { daysBetween } from '../time/dates';
 import { momentAt, todayAt } from '../time/moment';
 import type { Wording } from '../wording/wording';
-import { type PlannedNotification, promptKeysOf, type TargetOf } from './notification';
+import { type PlannedNotification, promptKeysOf, type Target, type TargetOf } from './notification';
 
 /** iOS drops all but this many. */
 export const MAX_PENDING = 64;
@@ -39,6 +39,8 @@ export interface PlanInput {
   prompts: Prompt[];
   notices: Notice[];
   snoozes: Snoozes;
+  /** By person, once there are several. */
+  names: Record<string, string>;
   wording: Wording;
 }
 
@@ -96,20 +98,26 @@ function textOf({ at, target, labels }: Batch, { t, format }: Wording) {
   };
 }
 
-function single(batch: Batch, wording: Wording): PlannedNotification {
+/** Puts in front whom it is for. */
+function titleFor(title: string, about: { target: Target }[], names: PlanInput['names']): string {
+  const whom = new Set(about.flatMap(({ target }) => names[target.personId ?? ''] ?? []));
+  return whom.size > 0 ? `${[...whom].join(', ')}: ${title}` : title;
+}
+
+function single(batch: Batch, { wording, names }: PlanInput): PlannedNotification {
   const { title, body } = textOf(batch, wording);
   return {
     id: idOf(batch),
     at: batch.ringsAt,
     followsClock: batch.ringsAt === batch.at,
-    title,
+    title: titleFor(title, [batch], names),
     body,
     target: batch.target,
   };
 }
 
 /** At the first reminder time of each day that has one, and later of one such day a week. */
-function checkIns(uncovered: Batch[], { t }: Wording): PlannedNotification[] {
+function checkIns(uncovered: Batch[], { wording: { t }, names }: PlanInput): PlannedNotification[] {
   const chosen: PlannedNotification[] = [];
   let lastDate = '';
   for (const [date, batches] of groups(uncovered, ({ ringsAt }) => todayAt(ringsAt))) {
@@ -120,7 +128,11 @@ function checkIns(uncovered: Batch[], { t }: Wording): PlannedNotification[] {
       id: `${ID_PREFIX}check/${date}`,
       at: (batches[0] as Batch).ringsAt,
       followsClock: true,
-      title: t(hasDoses ? 'reminders.notify.checkDoses' : 'reminders.notify.checkDiary'),
+      title: titleFor(
+        t(hasDoses ? 'reminders.notify.checkDoses' : 'reminders.notify.checkDiary'),
+        batches,
+        names,
+      ),
       body: t('reminders.notify.check'),
       target: { type: 'screen', path: '/' },
     });
@@ -128,11 +140,17 @@ function checkIns(uncovered: Batch[], { t }: Wording): PlannedNotification[] {
   return chosen.slice(0, MAX_CHECK_INS);
 }
 
-export function planNotifications({ now, prompts, notices, snoozes, wording }: PlanInput): Plan {
+export function planNotifications(input: PlanInput): Plan {
+  const { now, prompts, notices, snoozes, names } = input;
   const batches = batchesOf(prompts, snoozes);
   const upcoming = batches.filter(({ ringsAt }) => ringsAt > now);
   const oneOffs = notices
-    .map((notice) => ({ ...notice, id: ID_PREFIX + notice.id, followsClock: false }))
+    .map((notice) => ({
+      ...notice,
+      id: ID_PREFIX + notice.id,
+      title: titleFor(notice.title, [notice], names),
+      followsClock: false,
+    }))
     .sort((a, b) => a.at - b.at);
   const upcomingOneOffs = oneOffs.filter(({ at }) => at > now).slice(0, MAX_NOTICES);
 
@@ -141,8 +159,8 @@ export function planNotifications({ now, prompts, notices, snoozes, wording }: P
   return {
     wanted: [
       ...upcomingOneOffs,
-      ...upcoming.slice(0, singles).map((batch) => single(batch, wording)),
-      ...checkIns(upcoming.slice(singles), wording),
+      ...upcoming.slice(0, singles).map((batch) => single(batch, input)),
+      ...checkIns(upcoming.slice(singles), input),
     ].sort((a, b) => a.at - b.at),
     standing: [
       ...batches.filter(({ ringsAt }) => ringsAt <= now).map(idOf),

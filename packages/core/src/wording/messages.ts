@@ -9,6 +9,7 @@ import * as diary from './messages/diary';
 import * as documents from './messages/documents';
 import * as emergency from './messages/emergency';
 import * as exchange from './messages/exchange';
+import * as family from './messages/family';
 import * as files from './messages/files';
 import * as medicines from './messages/medicines';
 import * as notice from './messages/notice';
@@ -34,6 +35,7 @@ const subjects = {
   documents,
   emergency,
   exchange,
+  family,
   files,
   medicines,
   notice,

@@ -1,33 +1,36 @@
 /** Everything under `app/(diary)` can count on an open diary with a person in it. */
 
 import type { OpenedDiary } from '@asthma-diary/client/diary/openDiary';
-import { useQuery } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { useMemo } from 'react';
+import { ScreenOwner } from '../family/ScreenOwner';
+import { usePeople } from '../family/usePeople';
 import { PollenService } from '../pollen/PollenService';
 import { PremiumService } from '../premium/PremiumService';
 import { ReminderResponses } from '../reminders/ReminderService';
 import { OnboardingScreen } from '../welcome/OnboardingScreen';
 import { DiaryFailed } from './DiaryFailed';
-import { DIARY_QUERIES, useOpenDiary } from './diaries';
+import { useOpenDiary } from './diaries';
 import { StartUpGate } from './StartUpGate';
 import { DiaryContext } from './useDiary';
 
 function PersonsDiary({ opened }: { opened: OpenedDiary }) {
   const { store, name, signIn } = opened;
-  const people = useQuery({ queryKey: [DIARY_QUERIES, 'people'], queryFn: () => store.list('person') });
-  const person = people.data?.[0];
+  const { open: person, isPending, failure } = usePeople();
   const diary = useMemo(
     () => person && { store, person, personId: person.id, isSample: name === 'sample' },
     [store, person, name],
   );
-  if (people.isPending) return null;
-  if (people.isLoadingError) return <DiaryFailed error={people.error} />;
+  if (isPending) return null;
+  if (failure) return <DiaryFailed error={failure} />;
   // An account's first person has the account's id, so that two devices never begin two.
   if (!diary) return <OnboardingScreen store={store} personId={signIn?.accountId} />;
   return (
     <DiaryContext value={diary}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <ScreenOwner route={route.name}>{children}</ScreenOwner>}
+      />
       <ReminderResponses />
       <PollenService />
       <PremiumService />

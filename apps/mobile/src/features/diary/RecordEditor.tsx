@@ -14,19 +14,32 @@ interface Props<K extends Kind> {
   children(record: DiaryRecord<K> | undefined): ReactNode;
 }
 
+export function GoneScreen() {
+  const { t } = useWording();
+  return (
+    <Screen title={t('common.appName')}>
+      <EmptyState icon={CircleSlash} title={t('diary.gone')} />
+    </Screen>
+  );
+}
+
 export function RecordEditor<K extends Kind>({ kind, children }: Props<K>) {
   const { t } = useWording();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const query = useSnapshot(
     [kind, id],
-    async ({ store }) => ({ record: await store.get(kind, id ?? '') }),
+    // An old address may name another person's record, which the form would move to this one.
+    async ({ store, personId }) => ({
+      record: [await store.get(kind, id ?? '')].find((found) => found?.personId === personId),
+    }),
     Boolean(id),
   );
   if (!id || query.data?.record) return children(query.data?.record);
   if (query.isPending) return null;
+  if (query.isSuccess) return <GoneScreen />;
   return (
     <Screen title={t('common.appName')}>
-      <Loaded query={query}>{() => <EmptyState icon={CircleSlash} title={t('diary.gone')} />}</Loaded>
+      <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );
 }

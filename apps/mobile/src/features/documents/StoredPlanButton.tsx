@@ -5,14 +5,16 @@ import FileHeart from 'lucide-react-native/icons/file-heart';
 import { Button } from '@/ui/Button';
 import { useWording } from '@/ui/wording';
 import { DIARY_QUERIES, useOpenDiary } from '../diary/diaries';
+import { usePeople } from '../family/usePeople';
 
 /** Works outside the diary's screens, so also after a sign-in has ended. Without a plan it shows nothing. */
 export function StoredPlanButton() {
   const { t } = useWording();
   const diary = useOpenDiary();
+  const personId = usePeople().open?.id;
   const { data: plans = [] } = useQuery({
-    queryKey: [DIARY_QUERIES, 'storedPlans', diary.status],
-    queryFn: () => (diary.status === 'open' ? listEmergencyPlans(diary.store) : []),
+    queryKey: [DIARY_QUERIES, 'storedPlans', personId],
+    queryFn: () => (diary.status === 'open' && personId ? listEmergencyPlans(diary.store, personId) : []),
   });
   return plans.map(({ id, title }) => (
     <Button

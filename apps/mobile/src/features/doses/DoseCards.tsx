@@ -13,6 +13,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 import { Button, SideBySide } from '@/ui/Button';
 import { useNow, useToday } from '@/ui/clock';
+import { useOwner } from '@/ui/owner';
 import { Row, RowGroup } from '@/ui/Row';
 import { space } from '@/ui/theme';
 import { useAction, useUndoToast } from '@/ui/useAction';
@@ -41,13 +42,14 @@ export function useDoseWords(): (dose: ShownDose) => { title: string; state: str
   const wording = useWording();
   const { t, format } = wording;
   const [now, today] = [useNow(), useToday()];
+  const owner = useOwner();
   return ({ medicine, occurrence: { date, time, state, amount, dose }, takenAbroadAt }) => {
     const when = `${date === today ? '' : `${describeDay(date, today, wording)}, `}${format.clockTime(time)}`;
     const title = `${medicine.name} · ${describeAmount(dose?.amount ?? amount, medicine.form, wording)}`;
     const lines = [t(`medicines.dose.state.${state}`, { when, at: dose ? format.time(dose) : '' })];
     if (takenAbroadAt && !dose)
       lines.push(t('medicines.dose.lastTaken', { hours: Math.round((now - takenAbroadAt) / HOUR) }));
-    return { title, state: lines.join('\n'), spoken: `${title}, ${when}` };
+    return { title, state: lines.join('\n'), spoken: [owner?.name, title, when].filter(Boolean).join(', ') };
   };
 }
 

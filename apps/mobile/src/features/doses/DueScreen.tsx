@@ -14,14 +14,14 @@ import { DoseCards, type ShownDose } from './DoseCards';
 export function DueScreen() {
   const { t } = useWording();
   const refs = doseRefsIn(useLocalSearchParams<{ doses?: string }>().doses);
-  const query = useDiaryQuery(['due', refs, useNow()], async ({ store }) => {
+  const query = useDiaryQuery(['due', refs, useNow()], async ({ store, personId }) => {
     const doses: ShownDose[] = [];
     for (const ref of refs) {
       const [medicine, occurrence] = [
         await store.get('medicine', ref.medicineId),
         await findOccurrence(store, ref, store.now()),
       ];
-      if (medicine && occurrence) doses.push({ medicine, occurrence });
+      if (medicine?.personId === personId && occurrence) doses.push({ medicine, occurrence });
     }
     return doses;
   });

@@ -9,6 +9,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
 import { StoredPlanButton } from '../documents/StoredPlanButton';
+import { PersonSwitcher } from '../family/PersonSwitcher';
 import { EmergencyPlan } from '../plan/EmergencyPlan';
 import { useCall, useEmergencyNumber } from './useCall';
 
@@ -33,6 +34,7 @@ export function EmergencyScreen() {
         />
       }
     >
+      <PersonSwitcher />
       <EmergencyPlan />
       <StoredPlanButton />
       <Card role="list" gap="l">

@@ -1,8 +1,8 @@
-import { loadToday, type Today } from '@asthma-diary/client/diary/today';
+import type { Today } from '@asthma-diary/client/diary/today';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { Button, SideBySide } from '@/ui/Button';
-import { useNow, useToday } from '@/ui/clock';
+import { useToday } from '@/ui/clock';
 import { Loaded } from '@/ui/Loaded';
 import { Section } from '@/ui/layout';
 import { Row, RowGroup } from '@/ui/Row';
@@ -10,26 +10,34 @@ import { Screen } from '@/ui/Screen';
 import { useWording } from '@/ui/wording';
 import { AccountOffer } from '../account/AccountOffer';
 import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
-import { useDiaryQuery } from '../diary/useDiary';
+import { useDiary } from '../diary/useDiary';
 import { RelieverButton } from '../doses/RelieverButton';
 import { DangerCard } from '../emergency/DangerCard';
 import { EmergencyLink } from '../emergency/EmergencyLink';
+import { ReviewBestCard } from '../family/ReviewBestCard';
 import { EntryRow } from '../history/EntryRow';
 import { EarlyNoticeCard } from '../notice/EarlyNoticeCard';
 import { YellowCard } from '../plan/YellowCard';
 import { PollenCard } from '../pollen/PollenCard';
 import { NoSymptomsButton } from '../symptoms/NoSymptomsButton';
 import { SyncLine } from '../sync/SyncStatus';
-import { NextUp } from './NextUp';
+import { DueForOther, NextUp } from './NextUp';
+import { ForEachOther, OthersDanger } from './Others';
 import { TodayCard } from './TodayCard';
+import { useTodaysDiary } from './useTodaysDiary';
 
 function Actions({ today }: { today: Today }) {
+  const { symptomsOnly } = useDiary().person;
   const { t } = useWording();
   return (
     <>
       <SideBySide>
-        <Button label={t('readings.add')} onPress={() => router.navigate('/reading')} />
-        <Button look="tinted" label={t('symptoms.log')} onPress={() => router.navigate('/symptoms')} />
+        {!symptomsOnly && <Button label={t('readings.add')} onPress={() => router.navigate('/reading')} />}
+        <Button
+          look={symptomsOnly ? 'primary' : 'tinted'}
+          label={t('symptoms.log')}
+          onPress={() => router.navigate('/symptoms')}
+        />
       </SideBySide>
       <SideBySide>
         {today.relievers.map((reliever) => (
@@ -57,20 +65,30 @@ function TodaysEntries({ today }: { today: Today }) {
 export function HomeScreen() {
   const { t, format } = useWording();
   const date = useToday();
-  const query = useDiaryQuery(['today', useNow()], ({ store, personId }) => loadToday(store, personId));
+  const query = useTodaysDiary();
+  const { person } = useDiary();
   return (
     <Screen top title={t('common.today')} subtitle={format.date(date, 'long')} action={<EmergencyLink />}>
       <Loaded query={query}>
         {(today) => (
           <>
             {today.dangers.length > 0 && <DangerCard dangers={today.dangers} />}
+            <ForEachOther>
+              <OthersDanger />
+            </ForEachOther>
             <SampleNotice />
             <SyncLine />
-            <TodayCard today={today} />
+            {(!person.symptomsOnly || today.entries.some(({ kind }) => kind === 'reading')) && (
+              <TodayCard today={today} />
+            )}
             {today.yellow && <YellowCard yellow={today.yellow} />}
             <Actions today={today} />
             {today.noticeFacts && <EarlyNoticeCard facts={today.noticeFacts} />}
             <NextUp />
+            <ForEachOther>
+              <DueForOther />
+            </ForEachOther>
+            <ReviewBestCard />
             <PollenCard />
             <TodaysEntries today={today} />
             <AccountOffer occasional />

@@ -14,10 +14,12 @@ import { useNow, useToday } from '@/ui/clock';
 import { Loaded } from '@/ui/Loaded';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
+import { useOwner } from '@/ui/owner';
 import { Row, RowGroup } from '@/ui/Row';
 import { useWording } from '@/ui/wording';
-import { useDiaryQuery } from '../diary/useDiary';
+import { useDiary, useDiaryQuery } from '../diary/useDiary';
 import { useAnswer, useDoseWords } from '../doses/DoseCards';
+import { openPerson } from '../family/usePeople';
 import { openMedicine } from '../medicines/useMedicines';
 import { ObstacleBanner } from '../reminders/ObstacleBanner';
 import { StockWarning } from '../stock/StockSection';
@@ -31,10 +33,20 @@ interface Line {
   row: ReactElement;
 }
 
+/** A row may be about someone else, whose diary then opens first. */
+function useInOwnDiary() {
+  const { personId } = useDiary();
+  return (open: () => void) => () => {
+    openPerson(personId);
+    open();
+  };
+}
+
 function useMeasurementLines(open: OpenMeasurement[]): Line[] {
   const wording = useWording();
   const { t, format } = wording;
   const [now, today] = [useNow(), useToday()];
+  const inOwnDiary = useInOwnDiary();
   return open
     .filter(({ at }) => at > now - MISSED_AFTER)
     .map(({ reminder: { id, readingType, time }, date, at }) => {
@@ -44,7 +56,7 @@ function useMeasurementLines(open: OpenMeasurement[]): Line[] {
           key={id + date}
           title={t(`reminders.measure.${readingType}`)}
           detail={at <= now ? t('reminders.dueSince', { time: when }) : when}
-          onPress={() => router.navigate(`/reading?type=${readingType}`)}
+          onPress={inOwnDiary(() => router.navigate(`/reading?type=${readingType}`))}
         />
       );
       return { at, later: date > today, row };
@@ -55,6 +67,7 @@ function useDoseLines(medicines: MedicineStatus[]): Line[] {
   const { t } = useWording();
   const wordsOf = useDoseWords();
   const answer = useAnswer();
+  const inOwnDiary = useInOwnDiary();
   return medicines.flatMap((status) =>
     [...status.doses.filter((dose) => !isAnswered(dose)), ...(status.next ? [status.next] : [])].map(
       (occurrence) => {
@@ -81,7 +94,7 @@ function useDoseLines(medicines: MedicineStatus[]): Line[] {
               title={title}
               detail={state}
               trailing={taken}
-              onPress={() => openMedicine(status.medicine.id)}
+              onPress={inOwnDiary(() => openMedicine(status.medicine.id))}
             />
           ),
         };
@@ -90,18 +103,45 @@ function useDoseLines(medicines: MedicineStatus[]): Line[] {
   );
 }
 
-function Lines({
-  medicines,
-  measurements,
-}: {
+interface Due {
   medicines: MedicineStatus[];
   measurements: OpenMeasurement[];
-}) {
-  const { t } = useWording();
+}
+
+/** Read together, so that no row arrives late and moves a Taken button under the thumb. */
+function useDue() {
+  const today = useToday();
+  return useDiaryQuery(
+    ['next-up', useNow()],
+    async ({ store, personId }): Promise<Due> => ({
+      medicines: await loadMedicines(store, personId),
+      measurements: await loadOpenMeasurements(store, personId, today, addDays(today, 7)),
+    }),
+  );
+}
+
+function useLines({ medicines, measurements }: Due) {
   const lines = [...useDoseLines(medicines), ...useMeasurementLines(measurements)].sort(
     (a, b) => a.at - b.at,
   );
-  const todays = lines.filter(({ later }) => !later);
+  return { lines, todays: lines.filter(({ later }) => !later) };
+}
+
+export function DueForOther() {
+  const { t } = useWording();
+  const name = useOwner()?.name ?? '';
+  const { todays } = useLines(useDue().data ?? { medicines: [], measurements: [] });
+  if (todays.length === 0) return null;
+  return (
+    <Section title={t('family.dueFor', { name })}>
+      <RowGroup>{todays.map(({ row }) => row)}</RowGroup>
+    </Section>
+  );
+}
+
+function Lines(due: Due) {
+  const { t } = useWording();
+  const { lines, todays } = useLines(due);
   if (lines.length === 0) return null;
   return (
     <Section
@@ -124,12 +164,7 @@ function Lines({
 /** Home's part about medicines and reminders: what needs attention, then what is due. */
 export function NextUp() {
   const { t } = useWording();
-  const today = useToday();
-  // Read together, so that no row arrives late and moves a Taken button under the thumb.
-  const query = useDiaryQuery(['next-up', useNow()], async ({ store, personId }) => ({
-    medicines: await loadMedicines(store, personId),
-    measurements: await loadOpenMeasurements(store, personId, today, addDays(today, 7)),
-  }));
+  const query = useDue();
   return (
     <Loaded query={query}>
       {({ medicines, measurements }) => (

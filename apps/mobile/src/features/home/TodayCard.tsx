@@ -14,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
 import { ZoneLabel } from '@/ui/ZoneMark';
+import { useDiary } from '../diary/useDiary';
 import { ZoneGauge } from '../zones/ZoneGauge';
 
 type StoredReading = DiaryRecord<'reading'>;
@@ -74,6 +75,7 @@ function NoPeakFlowYet({ last }: { last?: StoredReading }) {
 
 export function TodayCard({ today }: { today: Today }) {
   const { t, format } = useWording();
+  const { symptomsOnly } = useDiary().person;
   const readings = today.entries.filter((entry) => entry.kind === 'reading');
   const [peakFlow, ...others] = readingTypes.map((type) =>
     readings.findLast((reading) => reading.type === type),
@@ -87,7 +89,7 @@ export function TodayCard({ today }: { today: Today }) {
         (peakFlow ? (
           <PeakFlow reading={peakFlow} zones={today.context.zones} />
         ) : (
-          <NoPeakFlowYet last={today.lastPeakFlow} />
+          !symptomsOnly && <NoPeakFlowYet last={today.lastPeakFlow} />
         ))}
       {measured.length > 0 && (
         <Inline wrap style={styles.others}>

@@ -7,11 +7,11 @@ import { useDiaryQuery } from '../diary/useDiary';
 export const useMedicines = () =>
   useDiaryQuery(['medicines', useNow()], ({ store, personId }) => loadMedicines(store, personId));
 
-/** Null if there is no such medicine. */
+/** Null if this person has no such medicine. */
 export const useMedicine = (id: string) =>
-  useDiaryQuery(['medicine', id, useNow()], async ({ store }) => {
+  useDiaryQuery(['medicine', id, useNow()], async ({ store, personId }) => {
     const medicine = await store.get('medicine', id);
-    return medicine ? loadStatus(store, medicine) : null;
+    return medicine?.personId === personId ? loadStatus(store, medicine) : null;
   });
 
 export const openMedicine = (id: string): void => router.navigate({ pathname: '/medicine', params: { id } });

@@ -7,22 +7,23 @@ import { Footnote } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useWording } from '@/ui/wording';
 import { DIARY_QUERIES, useOpenDiary } from '../diary/diaries';
+import { usePeople } from '../family/usePeople';
 import { PlanCards } from './PlanCards';
 
-async function loadOwnPlan(store: Store) {
-  const [person] = await store.list('person');
-  const plans = person ? await loadPlans(store, person.id) : [];
-  return { plans, scale: person && zoneScaleAt(await loadZones(store, person.id), store.now()) };
-}
+const loadOwnPlan = async (store: Store, personId: string) => ({
+  plans: await loadPlans(store, personId),
+  scale: zoneScaleAt(await loadZones(store, personId), store.now()),
+});
 
 /** Heads the emergency screen, also while the sign-in has expired. The sample's made-up plan never does. */
 export function EmergencyPlan() {
   const { t } = useWording();
   const diary = useOpenDiary();
   const store = diary.status === 'open' && diary.name !== 'sample' ? diary.store : undefined;
+  const personId = usePeople().open?.id;
   const { data } = useQuery({
-    queryKey: [DIARY_QUERIES, 'emergency-plan', Boolean(store)],
-    queryFn: () => (store ? loadOwnPlan(store) : null),
+    queryKey: [DIARY_QUERIES, 'emergency-plan', Boolean(store), personId],
+    queryFn: () => (store && personId ? loadOwnPlan(store, personId) : null),
   });
   const plan = data?.plans[0];
   if (!plan) return <Text strong>{t('emergency.followPlan')}</Text>;

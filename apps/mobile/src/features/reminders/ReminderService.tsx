@@ -10,6 +10,7 @@ import { useWriteFailure } from '@/ui/useAction';
 import { useWording } from '@/ui/wording';
 import { useOpenDiary, useStartUp } from '../diary/diaries';
 import { useDiary } from '../diary/useDiary';
+import { openPerson } from '../family/usePeople';
 import { usePreferences } from '../shell/preferences';
 import { keepReminders } from './reminders';
 
@@ -32,13 +33,18 @@ export function ReminderService() {
 /** Mounted with the diary's screens, so that the tap that started the app has somewhere to go. */
 export function ReminderResponses() {
   const { t, format } = useWording();
-  const { store } = useDiary();
+  const { store, personId } = useDiary();
   const showFailure = useWriteFailure();
   const onResponse = useEffectEvent(async (response: NotificationResponse) => {
     const snoozedUntil = await respond(store, response).catch(showFailure);
     if (snoozedUntil)
-      showToast({ message: t('reminders.snoozed', { time: format.time(momentAt(snoozedUntil)) }) });
-    else router.navigate(pathOf(response.target));
+      return showToast({ message: t('reminders.snoozed', { time: format.time(momentAt(snoozedUntil)) }) });
+    const { personId: whose = personId } = response.target;
+    // Someone who has been removed since: the form would open for another.
+    if (!(await store.get('person', whose))) return;
+    openPerson(whose);
+    // A screen that is open already belongs to the person before.
+    (whose === personId ? router.navigate : router.push)(pathOf(response.target));
   });
   useEffect(() => notifications.onResponse(onResponse), []);
   return null;

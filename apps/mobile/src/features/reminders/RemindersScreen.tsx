@@ -105,7 +105,7 @@ function Medicines() {
 
 export function RemindersScreen() {
   const { t } = useWording();
-  const { store, isSample } = useDiary();
+  const { store, isSample, person } = useDiary();
   const nameMedicines = usePreferences((preferences) => Boolean(preferences.nameMedicines));
   const test = useAction(async () => {
     await askForTestReminder(store);
@@ -117,7 +117,7 @@ export function RemindersScreen() {
       {(isSample || Platform.OS === 'web') && (
         <Footnote>{t(isSample ? 'reminders.sampleNote' : 'reminders.webNote')}</Footnote>
       )}
-      <Measurements />
+      {!person.symptomsOnly && <Measurements />}
       <Medicines />
       <Section title={t('reminders.notifications')}>
         <RowGroup>

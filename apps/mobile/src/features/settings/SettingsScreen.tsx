@@ -22,6 +22,7 @@ import { useAccount } from '../account/useAccount';
 import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
 import { useDiary } from '../diary/useDiary';
 import { useEraseDiary } from '../diary/useEraseDiary';
+import { FamilySettings } from '../family/FamilySettings';
 import { PollenSettings } from '../pollen/PollenSettings';
 import { usePremium } from '../premium/usePremium';
 import { useZones } from '../zones/useZones';
@@ -75,6 +76,7 @@ export function SettingsScreen() {
         </RowGroup>
         <StorageNotice />
       </Section>
+      <FamilySettings />
       <PollenSettings />
       <Section title={t('settings.sections.display')}>
         <DisplaySettings />

@@ -12,6 +12,8 @@ interface Preferences {
   language?: Language;
   /** Unset: by the system's region. */
   weightUnit?: WeightUnit;
+  /** Whose diary is open, where there are several. */
+  openPersonId?: string;
   disclaimerAcceptedAt?: number;
   showPollen?: boolean;
   storageWarningSeen?: boolean;

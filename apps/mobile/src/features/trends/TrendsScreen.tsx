@@ -17,6 +17,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
+import { useDiary } from '../diary/useDiary';
 import { EntryList } from '../history/EntryList';
 import { FourWeeks } from './FourWeeks';
 import { PeriodPicker, usePeriodName } from './PeriodPicker';
@@ -83,7 +84,9 @@ function TrendCard({ trend, asTable, onToggle }: { trend: Trend; asTable: boolea
 export function TrendsScreen() {
   const { t } = useWording();
   const nameOf = useSubjectName();
-  const [subject, setSubject] = useState<Subject>('pef');
+  const { person } = useDiary();
+  const [chosen, setChosen] = useState<Record<string, Subject>>({});
+  const subject = chosen[person.id] ?? (person.symptomsOnly ? 'symptoms' : 'pef');
   const [days, setDays] = useState(30);
   const [asTable, setAsTable] = useState(false);
   const query = useTrend(subject, lastDays(days, useToday()));
@@ -121,7 +124,7 @@ export function TrendsScreen() {
                     label: nameOf(value),
                   }))}
                   value={subject}
-                  onChange={setSubject}
+                  onChange={(next) => setChosen({ ...chosen, [person.id]: next })}
                 />
                 <PeriodPicker days={days} onChange={setDays} />
                 <TrendCard trend={trend} asTable={asTable} onToggle={() => setAsTable(!asTable)} />

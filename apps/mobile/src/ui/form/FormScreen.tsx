@@ -1,4 +1,5 @@
 /** Every form: Save stays above the keyboard, saves once, says when it failed, and input is never dropped unasked. */
+
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +10,7 @@ import { confirm } from '../confirm';
 import { ErrorText } from '../Field';
 import { Column } from '../layout';
 import { goBack } from '../navigation';
+import { useOwner } from '../owner';
 import { Screen, type ScreenProps } from '../Screen';
 import { useAction, useConfirmDeletion } from '../useAction';
 import { useWording } from '../wording';
@@ -75,6 +77,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
     ...screen
   } = props;
   const { t } = useWording();
+  const owner = useOwner();
   const confirmDeletion = useConfirmDeletion();
   const { isDirty, isSubmitting, errors } = form.formState;
   const saving = useRef(false);
@@ -111,7 +114,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
           <ErrorText message={errors.root?.message} />
           <Button
             look={saveLook}
-            label={saveLabel ?? t('common.save')}
+            label={saveLabel ?? (owner ? t('family.saveFor', { name: owner.name }) : t('common.save'))}
             onPress={submit}
             busy={isSubmitting}
           />

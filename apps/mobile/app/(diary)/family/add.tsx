@@ -1,0 +1,1 @@
+export { AddPersonForm as default } from '@/features/family/AddPersonForm';

@@ -1,0 +1,1 @@
+export { RemovePersonScreen as default } from '@/features/family/RemovePersonScreen';
