@@ -47,6 +47,7 @@ test('a parent logs for two children and exports each one’s PDF, with nothing 
   await expectAccessible(page);
   await tap(page, 'Log symptoms');
   await answer(page, 'Cough', 'Mild');
+  await tap(page, 'Triggers and note');
   await field(page, 'Note').fill('barking at night');
   await tap(page, 'Save for Ben');
 

@@ -84,7 +84,7 @@ test.each([true, false])('signing in to an account with a diary asks first; join
   const home = await signedUp(credentials, { name: 'Kim' });
   await add(home, 400);
   await sync(home);
-  const device = await withoutAccount({ name: 'K.', heightCm: 170 });
+  const device = await withoutAccount({ name: 'kim', heightCm: 170 });
   await add(device, 410);
 
   await device.accounts.signIn(credentials, { askToJoin: async () => join });

@@ -24,5 +24,5 @@ export function npm(args, { cwd = root, env } = {}) {
 }
 
 /** @param {string[]} args */
-export const expo = (args) =>
-  npm(['exec', '--no', '--global=false', '--', 'expo', ...args], { cwd: appFolder, env: expoEnv });
+export const expo = (args, cwd = appFolder) =>
+  npm(['exec', '--no', '--global=false', '--', 'expo', ...args], { cwd, env: expoEnv });

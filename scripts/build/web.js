@@ -1,10 +1,9 @@
 import { resolve } from 'node:path';
 import { generateSW } from 'workbox-build';
-import { expo } from '../run.js';
+import { appFolder, expo } from '../run.js';
 
-export async function build() {
-  const folder = resolve('dist/web');
-  expo(['export', '--platform', 'web', '--output-dir', folder]);
+export async function build(folder = resolve('dist/web'), project = appFolder) {
+  expo(['export', '--platform', 'web', '--output-dir', folder], project);
   // Everything is cached at the first visit, the PDF's code and fonts too: they are needed offline.
   const { warnings } = await generateSW({
     globDirectory: folder,

@@ -23,11 +23,11 @@ export async function moveDiary(source: Store, target: Store, firstId?: string):
   await target.transact(async (transaction) => {
     const others = await listPeople(transaction);
     const newIds = new Map<string, string>();
-    for (const person of people) {
+    for (const [index, person] of people.entries()) {
       const own = counterpartOf(person, people, others);
-      const isFirst = others.length === 0 && person === people[0];
+      const isFirst = others.length === 0 && index === 0;
       const id = own?.id ?? (await freeId(transaction.sql, (isFirst && firstId) || person.id, target.newId));
-      const addedAt = own ? own.addedAt : (person.addedAt ?? (isFirst ? undefined : target.now()));
+      const addedAt = own ? own.addedAt : isFirst ? undefined : target.now() + index;
       await transaction.save([{ ...person, ...own, id, personId: id, addedAt }]);
       newIds.set(person.id, id);
     }

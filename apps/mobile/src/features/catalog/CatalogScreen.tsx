@@ -6,7 +6,6 @@ import { searchBundled } from '@asthma-diary/core/catalog/search';
 import { describeMedicine } from '@asthma-diary/core/medicines/describe';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -95,7 +94,7 @@ export function CatalogScreen() {
               onPress={() => router.navigate('/medicine/scan')}
             />
           )}
-          <Button look="tinted" icon={PencilLine} label={t('catalog.manually')} onPress={enterManually} />
+          <Button look="tinted" label={t('catalog.manually')} onPress={enterManually} />
         </SideBySide>
       }
     >

@@ -54,7 +54,7 @@ export const en = {
   },
   join: {
     title: 'Join the two diaries?',
-    body: 'This account already has a diary. Join them only if both are the same person’s. Kept apart, this device’s diary is here again when you sign out.',
+    body: 'This account already has a diary. People with different names keep a diary each; all else is merged. Kept apart, this device’s diary is here again when you sign out.',
     confirm: 'Join them',
     cancel: 'Keep apart',
   },
@@ -168,7 +168,7 @@ export const de: typeof en = {
   },
   join: {
     title: 'Beide Tagebücher zusammenführen?',
-    body: 'Dieses Konto hat schon ein Tagebuch. Führen Sie beide nur zusammen, wenn sie derselben Person gehören. Getrennt ist das Tagebuch dieses Geräts nach dem Abmelden wieder da.',
+    body: 'Dieses Konto hat schon ein Tagebuch. Personen mit verschiedenen Namen behalten je ein eigenes, alles andere wird vereint. Getrennt ist das Tagebuch dieses Geräts nach dem Abmelden wieder da.',
     confirm: 'Zusammenführen',
     cancel: 'Getrennt lassen',
   },

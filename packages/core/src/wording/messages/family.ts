@@ -24,7 +24,7 @@ export const en = {
   remove: {
     title: 'Remove a person',
     action: 'Remove {{name}}',
-    body: 'All of the diary of {{name}} will be deleted, with its reminders, plans and photos, on every device of this account.',
+    body: 'The whole diary of {{name}} will be deleted on every device, with its reminders, plans and photos.',
     kinds: {
       reading: 'Readings',
       symptoms: 'Symptom entries',
@@ -55,21 +55,21 @@ export const de: typeof en = {
   firstNameHint: 'Damit Sie beide unterscheiden können.',
   noName: 'Geben Sie einen Namen ein.',
   nameTaken: 'So heißt schon jemand. Ergänzen Sie einen Buchstaben.',
-  symptomsOnly: 'Nur Symptome',
+  symptomsOnly: 'Nur Beschwerden',
   symptomsOnlyHint: 'Keine Hinweise und Erinnerungen zum Messen, etwa bei einem kleinen Kind.',
   review: {
     title: 'Zeit, den Bestwert zu prüfen',
-    body: '{{value}} stammt vom {{date}}. Der Peakflow steigt, wenn ein Kind wächst, und mit einem alten Bestwert sehen die Zonen besser aus, als sie sind. Fragen Sie beim nächsten Termin.',
+    body: '{{value}} stammt vom {{date}}. Der Peak-Flow steigt, wenn ein Kind wächst, und mit einem alten Bestwert sehen die Zonen besser aus, als sie sind. Fragen Sie beim nächsten Termin.',
     open: 'Prüfen',
     keep: 'Gilt weiter',
   },
   remove: {
     title: 'Person entfernen',
     action: '{{name}} entfernen',
-    body: 'Das ganze Tagebuch von {{name}} wird gelöscht, mit Erinnerungen, Plänen und Fotos, auf jedem Gerät dieses Kontos.',
+    body: 'Das ganze Tagebuch von {{name}} wird auf jedem Gerät gelöscht, mit Erinnerungen, Plänen und Fotos.',
     kinds: {
       reading: 'Messwerte',
-      symptoms: 'Symptom-Einträge',
+      symptoms: 'Einträge zu Beschwerden',
       medicine: 'Medikamente',
       dose: 'Einnahmen',
       document: 'Dokumente',
