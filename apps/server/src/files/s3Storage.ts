@@ -66,11 +66,17 @@ export function s3Storage(settings: S3Settings): Storage {
 
     async put(userId, id, path) {
       const file = await open(path);
+      const request = new AbortController();
       try {
         const ContentLength = (await file.stat()).size;
         await client.send(
           new PutObjectCommand({ ...object(userId, id), ContentLength, Body: file.createReadStream() }),
+          { abortSignal: request.signal },
         );
+      } catch (error) {
+        // A store that refuses before it has read the body would leave one of the SDK's 50 sockets taken.
+        request.abort();
+        throw error;
       } finally {
         await file.close();
       }
