@@ -23,6 +23,13 @@ export async function addApi(app: FastifyInstance, routes: Route[], services: Se
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
     .decorateRequest('caller');
+  // No body is merged into another object, and a key named "__proto__" in one record must not block its batch.
+  app.removeContentTypeParser('application/json');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    app.getDefaultJsonParser('ignore', 'ignore'),
+  );
   // An upload is left unread, for its route to stream.
   app.addContentTypeParser(UPLOAD_TYPE, (_request, _body, done) => done(null));
   await app.register(rateLimit, { global: false });
