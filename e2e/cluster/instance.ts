@@ -18,6 +18,7 @@ export async function createInstance(settings: Record<string, string> & { EXPO_B
   // There is no mail server: a test that needs one names it.
   const env = { SMTP_URL: settings.EXPO_BASE_URL.replace('http', 'smtp'), ...DEPLOYED, ...settings };
   let child: ChildProcess | undefined;
+  let errors = '';
 
   return {
     url: `http://127.0.0.1:${port}`,
@@ -26,17 +27,18 @@ export async function createInstance(settings: Record<string, string> & { EXPO_B
         env: { PATH: process.env.PATH, PORT: String(port), ...env, ...changed },
       });
       child = started;
-      let errors = '';
+      errors = '';
       started.stderr.on('data', (text) => (errors += text));
       await new Promise<void>((resolve, reject) => {
         createInterface(started.stdout).on('line', (line) => line.includes('is running at') && resolve());
         started.once('close', () => reject(new Error(`The server stopped: ${errors}`)));
       });
     },
-    /** Resolves with the exit code. */
-    async end(signal: NodeJS.Signals): Promise<number | null | undefined> {
-      if (child?.kill(signal)) await once(child, 'exit');
-      return child?.exitCode;
+    /** Rejects unless SIGTERM ends it cleanly. */
+    async end(signal: 'SIGTERM' | 'SIGKILL'): Promise<void> {
+      if (!child?.kill(signal)) return;
+      const [code] = await once(child, 'close');
+      if (signal === 'SIGTERM' && code !== 0) throw new Error(`The server did not stop cleanly: ${errors}`);
     },
     isRunning: () => child?.exitCode === null && child.signalCode === null,
   };

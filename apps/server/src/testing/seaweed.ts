@@ -67,7 +67,7 @@ export async function startS3() {
       { cwd: folder, timeout: 50_000 },
     );
     shell.child.stdin.end(
-      `fs.configure -locationPrefix=/buckets/${env.S3_BUCKET}/ -readOnly=${isFull} -apply\n`,
+      `fs.configure -locationPrefix=/buckets/${env.S3_BUCKET}/ ${isFull ? '-readOnly' : '-delete'} -apply\n`,
     );
     await shell;
   }
