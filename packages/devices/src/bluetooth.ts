@@ -38,7 +38,15 @@ export interface Link {
 }
 
 export type Problem =
-  'unsupported' | 'off' | 'denied' | 'notFound' | 'lost' | 'refused' | 'timeout' | 'unreadable';
+  | 'unsupported'
+  | 'off'
+  | 'denied'
+  | 'locationOff'
+  | 'notFound'
+  | 'lost'
+  | 'refused'
+  | 'timeout'
+  | 'unreadable';
 
 export class DeviceError extends Error {
   constructor(readonly problem: Problem) {

@@ -4,6 +4,7 @@ import {
   type DatedValue,
   type DeviceValue,
   fingerprintOf,
+  SAME_WEIGHING,
   withValue,
 } from '@asthma-diary/core/readings/deviceValues';
 import { rangeOf } from '@asthma-diary/core/readings/measures';
@@ -27,6 +28,8 @@ export interface MeasurementState {
   blows: Blow[];
   lastBlowAt?: number;
   values: DatedValue[];
+  /** One of the values is of now, and not from the device's memory. */
+  hasLiveValue?: boolean;
   /** The latest value, if it was out of range. */
   refused?: DeviceValue;
 }
@@ -55,7 +58,7 @@ export function createMeasurement(options: MeasurementOptions) {
   /** The link stays open after a timeout, so that someone who needed a rest can still blow. */
   function awaitResult(): void {
     clearTimeout(patience);
-    if (get().values.length > 0) return;
+    if (get().hasLiveValue) return;
     patience = setTimeout(() => set({ problem: 'timeout' }), PATIENCE_MS);
   }
 
@@ -64,7 +67,11 @@ export function createMeasurement(options: MeasurementOptions) {
     // A light weight may be a child's. Whose it is, is asked later.
     const { min, max } = rangeOf(value.type, true);
     if (value.value < min || value.value > max) set({ refused: value, problem: undefined });
-    else set({ values: withValue(get().values, value, now()), refused: undefined, problem: undefined });
+    else {
+      const values = withValue(get().values, value, now());
+      const hasLiveValue = values.some(({ moment }) => now() - moment.at <= SAME_WEIGHING);
+      set({ values, hasLiveValue, refused: undefined, problem: undefined });
+    }
     awaitResult();
   }
 
@@ -96,7 +103,7 @@ export function createMeasurement(options: MeasurementOptions) {
   }
 
   /** Scales and oximeters switch off once they have sent their value. */
-  const onLost = () => close(isBlownInto(device.kind) || get().values.length === 0 ? 'lost' : undefined);
+  const onLost = () => close(isBlownInto(device.kind) || !get().hasLiveValue ? 'lost' : undefined);
 
   async function attempt(signal: AbortSignal): Promise<void> {
     await bluetooth.prepare();

@@ -17,9 +17,9 @@ export const colours: Record<Ink, string> = {
   redBand: '#FBDDDA',
 };
 
-export function drawScene(sheet: Sheet, scene: Scene): void {
+export function drawScene(sheet: Sheet, scene: Scene, left = sheet.left): void {
   const { doc } = sheet;
-  doc.save().translate(sheet.left, sheet.y).lineJoin('round');
+  doc.save().translate(left, sheet.y).lineJoin('round');
   for (const shape of scene.shapes) {
     if (shape.kind === 'label') {
       sheet.write(shape.text, shape.x, shape.y, {

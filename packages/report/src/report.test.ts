@@ -135,3 +135,15 @@ test('the first page’s figures match a calculation by hand', async () => {
     'Days with symptoms 1 of 2 Period before: not recorded Nights woken not recorded',
   );
 });
+
+test('a curve is printed with its values and its source, and a selection says so', async () => {
+  const readings = [
+    reading(0, { source: 'simulated' }),
+    reading(0, { type: 'fev1', value: 3.1, source: 'simulated' }),
+  ];
+  const printed = [{ curve: { interval: 0.1, samples: [0, 660, 400, 200, 0] }, readings }];
+  const { text } = await report(readings, { curves: { printed, total: 40 } });
+  expect(text).toMatch(
+    /Flow-volume curves 1 of 40 curves.*1 Jan 2026, 07:00 400 L\/min · FEV1 3.10 L Simulated device.*Flow \(L\/s\)/,
+  );
+});

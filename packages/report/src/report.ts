@@ -6,6 +6,7 @@ import { describeMedicine } from '@asthma-diary/core/medicines/describe';
 import type { ReportContent } from '@asthma-diary/core/report/content';
 import type { Wording } from '@asthma-diary/core/wording/wording';
 import { writeCourse, writeOtherCharts, writePollen } from './charts';
+import { writeCurves } from './curves';
 import { openDocument, type ReportOptions } from './document';
 import { writeEntryTable } from './entryTable';
 import { writeMedicineTable } from './medicineTable';
@@ -81,6 +82,7 @@ export async function makeReport(
   }
   await onProgress?.(0.1);
   writeOtherCharts(sheet, content, wording);
+  if (content.curves) writeCurves(sheet, content.curves, wording);
   writePollen(sheet, content, wording);
   await writeEntryTable(sheet, content, wording, async (share) => onProgress?.(0.1 + share * 0.8));
   if (fonts.incomplete) sheet.paragraph(t('report.unprintable'), textStyles.small);

@@ -111,6 +111,8 @@ export const latestTiles = ({ entries }: ReportContent, { t, format }: Wording):
       .map((latest) => ({
         label: t('report.latest', { type: t(`readings.type.${type}`) }),
         value: format.measurement(type, latest.value),
-        note: format.date(dateOf(latest)),
+        note: [format.date(dateOf(latest)), latest.source === 'simulated' && t('readings.source.simulated')]
+          .filter(Boolean)
+          .join(' · '),
       })),
   );

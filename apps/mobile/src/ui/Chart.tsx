@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { SYSTEM_FONT, useTheme } from './theme';
 import { useWording } from './wording';
 
-const Drawing = memo(function Drawing({ scene }: { scene: Scene }) {
+export const Drawing = memo(function Drawing({ scene }: { scene: Scene }) {
   const { colors } = useTheme();
   return (
     <Svg width={scene.width} height={scene.height}>

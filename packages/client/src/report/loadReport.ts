@@ -11,6 +11,7 @@ import { loadEntries, loadEntryContext } from '../diary/entries';
 import { loadAttacks } from '../figures/loadFigures';
 import { loadAccounts } from '../medicines/loadMedicines';
 import { loadKeptDays } from '../pollen/keptDays';
+import { loadReportCurves } from '../readings/curves';
 import type { Store } from '../store/store';
 
 export async function loadReport(
@@ -23,6 +24,7 @@ export async function loadReport(
       (entry) => entry.kind !== 'stockChange' && choice.topics.includes(topicOf(entry)),
     );
   const context = await loadEntryContext(store, person.id);
+  const entries = await chosenIn(choice.range);
   return {
     ...choice,
     person,
@@ -32,7 +34,8 @@ export async function loadReport(
       choice.topics.includes('medicines') ? context.medicines : [],
       choice.range,
     ),
-    entries: await chosenIn(choice.range),
+    entries,
+    curves: await loadReportCurves(store, entries),
     entriesBefore: await chosenIn(periodBefore(choice.range)),
     attacks: choice.topics.includes('attacks') ? await loadAttacks(store, person.id, choice.range) : [],
     pollen: choice.topics.includes('pollen') ? await loadKeptDays(store, person.id, choice.range) : [],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { type DeviceValue, withValue } from './deviceValues';
+import { type DeviceValue, isInDoubt, withValue } from './deviceValues';
 
 const now = Date.parse('2027-01-06T12:00+01:00');
 const weight = (value: number, time: string, origin?: DeviceValue['origin']) =>
@@ -29,3 +29,16 @@ test("a value known to be from memory is never given the phone's time, and a liv
   expect(dated(weight(71, '2027-01-06T11:00', 'live'), weight(70, '2000-01-01T08:00', 'memory'))).toEqual([
     [71, now],
   ]));
+
+const [adult, child] = [{ id: 'adult' }, { id: 'child', birthDate: '2022-03-01' }];
+
+test.each([
+  [73.5, [adult], 70, false],
+  [73.6, [adult], 70, true],
+  [90, [adult], undefined, false],
+  [90, [adult, child], undefined, true],
+  [17, [adult], undefined, true],
+])('%s kg among %j after %s kg is in doubt: %s', (kg, people, lastWeight, doubt) => {
+  const [value] = withValue([], { type: 'weight', value: kg }, now);
+  expect(isInDoubt(value, { people, personId: 'adult', lastWeight })).toBe(doubt);
+});

@@ -1,6 +1,8 @@
 /** Rules for what scales and oximeters send. */
+import { isChildOn, type Person } from '../people/person';
 import { DAY, MINUTE } from '../time/dates';
-import { type Moment, momentAt } from '../time/moment';
+import { dateOf, type Moment, momentAt } from '../time/moment';
+import { rangeOf } from './measures';
 
 export interface DeviceValue {
   type: 'weight' | 'spo2';
@@ -52,6 +54,21 @@ export function withValue(values: DatedValue[], added: DeviceValue, now: number)
   return [...values.filter((value) => !isReplaced(value)), dated].sort((a, b) => a.moment.at - b.moment.at);
 }
 
-/** So far from a person's last weight that someone else may have stood on the scale. */
-export const isFarFrom = (last: number, weight: number): boolean =>
-  Math.abs(weight - last) > FAR_SHARE * last;
+/** The people of a diary, the one who is measuring, and that person's last weight. */
+export interface Weighers {
+  people: (Person & { id: string })[];
+  personId: string;
+  lastWeight?: number;
+}
+
+export const mayWeigh = (person: Person, { value, moment }: DatedValue): boolean =>
+  value >= rangeOf('weight', isChildOn(person, dateOf(moment))).min;
+
+/** Someone else may have stood on the scale. */
+export function isInDoubt(dated: DatedValue, { people, personId, lastWeight }: Weighers): boolean {
+  if (dated.type !== 'weight') return false;
+  if (!people.some((person) => person.id === personId && mayWeigh(person, dated))) return true;
+  return lastWeight === undefined
+    ? people.length > 1
+    : Math.abs(dated.value - lastWeight) > FAR_SHARE * lastWeight;
+}

@@ -27,6 +27,8 @@ export type Reading = z.infer<typeof readingSchema>;
 /** Peak flow and FEV1 are blown: they can have several tries, and a reliever changes them. */
 export const isBlown = (type: ReadingType): boolean => type === 'pef' || type === 'fev1';
 
+export const isFromDevice = ({ source }: Reading): boolean => source === 'device' || source === 'simulated';
+
 export const bestOfBlows = (blows: number[]): Pick<Reading, 'value' | 'blows'> => ({
   value: Math.max(...blows),
   blows: blows.length > 1 ? blows : undefined,

@@ -8,6 +8,7 @@ import type { Person } from '../people/person';
 import type { KeptDay } from '../pollen/keptDay';
 import { readingTypes } from '../readings/measures';
 import { addDays, type DateRange, dayCount, type LocalDate, lastDays, yearsBetween } from '../time/dates';
+import type { ReportCurves } from './curves';
 
 export const reportTopics = [...readingTypes, 'symptoms', 'medicines', 'attacks', 'pollen'] as const;
 export type ReportTopic = (typeof reportTopics)[number];
@@ -28,6 +29,7 @@ export interface ReportContent extends ReportChoice {
   medicines: MedicineAccount[];
   attacks: Attack[];
   pollen?: KeptDay[];
+  curves?: ReportCurves;
   madeOn: LocalDate;
   isSample?: boolean;
 }

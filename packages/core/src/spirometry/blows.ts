@@ -48,8 +48,9 @@ export function judgeBlow({ verdict, ...reported }: ReportedBlow, isChild: boole
   return problem === 'none' ? blow : { ...blow, fault: problem === 'absent' ? 'incomplete' : problem };
 }
 
+/** The best first. */
 const goodValues = (blows: Blow[], type: BlownType): number[] =>
-  blows.flatMap((blow) => (blow.fault ? [] : (blow[type] ?? [])));
+  blows.flatMap((blow) => (blow.fault ? [] : (blow[type] ?? []))).sort((a, b) => b - a);
 
 /** Peak flow and FEV1 are each the best of the good blows, even from different ones. */
 export const bestValues = (blows: Blow[]) =>
@@ -70,6 +71,6 @@ const REPEATABLE_WITHIN = { pef: 40, fev1: 0.15 };
 
 export const blowsDisagree = (blows: Blow[]): boolean =>
   blownTypes.some((type) => {
-    const [best = 0, second = best] = goodValues(blows, type).sort((a, b) => b - a);
+    const [best = 0, second = best] = goodValues(blows, type);
     return roundTo(best - second, 3) > REPEATABLE_WITHIN[type];
   });

@@ -28,7 +28,9 @@ export function DangerCard({ dangers }: { dangers: Danger[] }) {
       entry.kind === 'reading' || entry.kind === 'lowReading'
         ? { type: t(`readings.type.${entry.type}`), value: format.measurement(entry.type, entry.value) }
         : undefined;
-    return `${t(`emergency.card.${reason}`, measured)} · ${describeMoment(entry, today, wording)}`;
+    const mark =
+      entry.kind === 'reading' && entry.source === 'simulated' ? ` · ${t('readings.source.simulated')}` : '';
+    return `${t(`emergency.card.${reason}`, measured)} · ${describeMoment(entry, today, wording)}${mark}`;
   });
 
   return (

@@ -67,6 +67,7 @@ function NoPeakFlowYet({ last }: { last?: StoredReading }) {
             value: format.measurement('pef', last.value),
             when: describeMoment(last, today, wording),
           })}
+          {last.source === 'simulated' && ` (${t('readings.source.simulated')})`}
         </Footnote>
       )}
     </Column>

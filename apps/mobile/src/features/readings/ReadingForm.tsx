@@ -1,28 +1,32 @@
 import { isChildOn } from '@asthma-diary/core/people/person';
 import { type ReadingType, rangeOf, readingTypes } from '@asthma-diary/core/readings/measures';
-import { bestOfBlows, isBlown } from '@asthma-diary/core/readings/reading';
+import { bestOfBlows, isBlown, isFromDevice } from '@asthma-diary/core/readings/reading';
 import { typedNumber } from '@asthma-diary/core/readings/typedValue';
 import { optionalText } from '@asthma-diary/core/records/fields';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { dateOf } from '@asthma-diary/core/time/moment';
 import { resolveMoment, type TypedMoment } from '@asthma-diary/core/time/typedMoment';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { SideBySide } from '@/ui/Button';
+import { Button, SideBySide } from '@/ui/Button';
 import { Segmented } from '@/ui/choices';
 import { useToday } from '@/ui/clock';
 import { Fold } from '@/ui/Fold';
 import { FormMoment } from '@/ui/form/FormMoment';
 import { FormScreen } from '@/ui/form/FormScreen';
-import { FormChoice, FormNote, FormNumber } from '@/ui/form/fields';
+import { FormNote, FormNumber } from '@/ui/form/fields';
 import { Column, Footnote } from '@/ui/layout';
 import { showToast } from '@/ui/toast';
 import { useWording } from '@/ui/wording';
+import { DeviceOrigin } from '../devices/DeviceOrigin';
 import { RecordEditor } from '../diary/RecordEditor';
 import { useDiary } from '../diary/useDiary';
 import { useEntryDeletion } from '../history/useEntryDeletion';
+import { describeSaved } from './describeSaved';
 import { LowValueOffer } from './LowValueOffer';
+import { RelieverChoice } from './RelieverChoice';
 
 type StoredReading = DiaryRecord<'reading'>;
 
@@ -53,7 +57,8 @@ function useReadingValues(reading?: StoredReading) {
 }
 
 function ReadingForm({ reading }: { reading?: StoredReading }) {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const { store, person, personId } = useDiary();
   const asked = useLocalSearchParams<{ type?: string }>().type;
   const [type, setType] = useState(reading?.type ?? readingTypes.find((known) => known === asked) ?? 'pef');
@@ -82,6 +87,7 @@ function ReadingForm({ reading }: { reading?: StoredReading }) {
         : ({
             ...bestOfBlows(blows),
             source: reading?.source === 'simulated' ? 'simulated' : 'manual',
+            deviceName: undefined,
           } as const);
     await store.save([
       {
@@ -96,12 +102,7 @@ function ReadingForm({ reading }: { reading?: StoredReading }) {
         note: optionalText(note),
       },
     ]);
-    showToast({
-      message: t('readings.saved', {
-        type: t(`readings.type.${type}`),
-        value: format.measurement(type, measured.value),
-      }),
-    });
+    showToast({ message: describeSaved({ ...measured, type }, wording) });
   }
 
   return (
@@ -121,6 +122,15 @@ function ReadingForm({ reading }: { reading?: StoredReading }) {
       )}
       <FormNumber name="first" label={t(`readings.type.${type}`)} {...measure} hero autoFocus={!reading} />
       <LowValueOffer type={type} {...measure} original={reading} />
+      {reading && isFromDevice(reading) && <DeviceOrigin reading={reading} />}
+      {!reading && (
+        <Button
+          look="tinted"
+          icon={Bluetooth}
+          label={t('devices.measure')}
+          onPress={() => router.navigate({ pathname: '/measure', params: { type } })}
+        />
+      )}
       <FormMoment original={reading} />
       <Fold
         label={t('readings.details')}
@@ -136,15 +146,7 @@ function ReadingForm({ reading }: { reading?: StoredReading }) {
               </SideBySide>
               <Footnote>{t('readings.moreBlows')}</Footnote>
             </Column>
-            <FormChoice
-              name="reliever"
-              label={t('readings.relieverTiming')}
-              options={(['before', 'after'] as const).map((value) => ({
-                value,
-                label: t(`readings.${value}Short`),
-              }))}
-              optional
-            />
+            <RelieverChoice />
           </>
         )}
         <FormNote />

@@ -2,6 +2,7 @@ import { limitsAt, personalBestAt } from '@asthma-diary/core/readings/zones';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -70,6 +71,7 @@ export function SettingsScreen() {
       <Section title={t('settings.sections.diary')}>
         <RowGroup>
           <Row icon={Bell} title={t('reminders.title')} onPress={open('/reminders')} />
+          <Row icon={Bluetooth} title={t('devices.title')} onPress={open('/devices')} />
           <Row icon={FileText} title={t('report.exportPdf')} onPress={open('/export')} />
           <Row icon={FolderOpen} title={t('documents.title')} onPress={open('/documents')} />
           <Row icon={History} title={t('diary.history')} onPress={open('/history')} />

@@ -12,6 +12,7 @@ export const en = {
   searchAgain: 'Search for devices',
   simulatedTitle: 'Simulated devices',
   simulatedBody: 'For trying the app. Their values are made up, and marked so wherever they appear.',
+  simulatedHint: 'To try measuring without Bluetooth, pair a simulated device.',
   lastUsed: 'Last used {{date}}',
   forget: 'Forget',
   forgetTitle: 'Forget {{name}}?',
@@ -33,7 +34,8 @@ export const en = {
   startOver: 'Start over',
   blowAgain: 'Blow again',
   notCounted: 'Not counted',
-  best: 'Best',
+  best: 'Result',
+  bestOf: { pef: 'Best peak flow', fev1: 'Best FEV1' },
   fault: {
     hesitation: 'The start was too slow. Blast the air out at once.',
     cough: 'There was a cough in the first second.',
@@ -67,6 +69,10 @@ export const en = {
     denied: {
       title: 'Bluetooth permission is denied',
       body: 'The app needs it to reach your device. Allow Bluetooth for it in the settings, or type the value in.',
+    },
+    locationOff: {
+      title: 'Location is off',
+      body: 'Android 11 and older find Bluetooth devices only while location is switched on.',
     },
     notFound: { title: 'Device not found', body: 'Switch it on, keep it close and try again.' },
     timeout: {
@@ -109,6 +115,7 @@ export const de: typeof en = {
   searchAgain: 'Geräte suchen',
   simulatedTitle: 'Simulierte Geräte',
   simulatedBody: 'Zum Ausprobieren. Ihre Werte sind erfunden und überall so gekennzeichnet.',
+  simulatedHint: 'Zum Ausprobieren ohne Bluetooth können Sie ein simuliertes Gerät koppeln.',
   lastUsed: 'Zuletzt am {{date}}',
   forget: 'Entfernen',
   forgetTitle: '{{name}} entfernen?',
@@ -130,7 +137,8 @@ export const de: typeof en = {
   startOver: 'Neu beginnen',
   blowAgain: 'Noch einmal pusten',
   notCounted: 'Zählt nicht',
-  best: 'Bester Wert',
+  best: 'Ergebnis',
+  bestOf: { pef: 'Bester Peak-Flow', fev1: 'Bestes FEV1' },
   fault: {
     hesitation: 'Der Anfang war zu zögerlich. Stoßen Sie die Luft sofort aus.',
     cough: 'In der ersten Sekunde wurde gehustet.',
@@ -164,6 +172,10 @@ export const de: typeof en = {
     denied: {
       title: 'Bluetooth ist nicht erlaubt',
       body: 'Die App braucht es, um Ihr Gerät zu erreichen. Erlauben Sie es in den Einstellungen oder tippen Sie den Wert ein.',
+    },
+    locationOff: {
+      title: 'Der Standort ist aus',
+      body: 'Android 11 und älter findet Bluetooth-Geräte nur bei eingeschaltetem Standort.',
     },
     notFound: {
       title: 'Gerät nicht gefunden',
