@@ -40,9 +40,13 @@ export class Refusal extends Error {
   }
 }
 
-export function describeProblem(problem: Problem, { t, format }: Wording): string {
-  const key = `exchange.problem.${problem.cause}` as const;
-  if (!('maxBytes' in problem)) return t(key, problem);
-  const [unit, symbol] = problem.maxBytes >= GIGABYTE ? [GIGABYTE, 'GB'] : [MEGABYTE, 'MB'];
-  return t(key, { max: format.withUnit(format.number(problem.maxBytes / unit), symbol) });
+export function describeLimit(maxBytes: number, { format }: Wording): string {
+  const [unit, symbol] = maxBytes >= GIGABYTE ? [GIGABYTE, 'GB'] : [MEGABYTE, 'MB'];
+  return format.withUnit(format.number(maxBytes / unit), symbol);
 }
+
+export const describeProblem = (problem: Problem, wording: Wording): string =>
+  wording.t(
+    `exchange.problem.${problem.cause}`,
+    'maxBytes' in problem ? { max: describeLimit(problem.maxBytes, wording) } : problem,
+  );

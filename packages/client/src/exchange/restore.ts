@@ -42,14 +42,14 @@ async function ownerOfAny(store: Store, ids: string[]): Promise<string | undefin
 const plain = (name = '') => name.trim().toLowerCase();
 
 /** Without shared records, a person is taken for the one of the same name. */
-export async function suggestPlacements(store: Store | undefined, { records }: Backup): Promise<Placement[]> {
+export async function suggestPlacements(store: Store, { records }: Backup): Promise<Placement[]> {
   const placements: Placement[] = [];
   for (const { id, body } of records.filter(({ kind }) => kind === 'person')) {
     const theirs = records.filter(({ personId }) => personId === id).map((record) => record.id);
-    const into = store && (await ownerOfAny(store, theirs));
+    const into = await ownerOfAny(store, theirs);
     placements.push({ id, name: body?.name as string | undefined, into, isCertain: into !== undefined });
   }
-  const people = (await store?.list('person')) ?? [];
+  const people = await store.list('person');
   for (const placement of placements) {
     const free = people.filter(({ id }) => placements.every(({ into }) => into !== id));
     const namesake = free.find(({ name }) => plain(name) === plain(placement.name));

@@ -29,7 +29,7 @@ async function openApple(pieces: Pieces, context: ImportContext): Promise<Opened
 }
 
 function openSheets(sheets: Sheet[], context: ImportContext): OpenedImport {
-  const tables = sheets.map((sheet) => tableIn(sheets.length > 1 ? sheet : { rows: sheet.rows }));
+  const tables = sheets.map((sheet) => tableIn(sheets.length > 1 ? sheet : { ...sheet, name: undefined }));
   if (tables.every(({ rows }) => rows.length === 0)) throw new Refusal({ cause: 'empty' });
   return (choices = {}) => readTables(tables, choices, context);
 }

@@ -49,10 +49,18 @@ export function unitNamed(quantity: Quantity, text: string): string | undefined 
 export const isBlank = (text: string): boolean =>
   /^([-–—_/?.]*|#?n\.?\/?[av]\.?|k\.? ?a\.?|nan|null|nil)$/i.test(text);
 
+/** Writes out "4.2E+02" and "7.0", and the full-width digits of Asian keyboards. Other text stays as it is. */
+export function plainNumber(text: string): string {
+  const ascii = /[０-９]/.test(text) ? text.normalize('NFKC') : text;
+  return /^\d+([.,]\d+)?e[+-]?\d\d?$|^\d+[.,]00?$/i.test(ascii)
+    ? String(Number(ascii.replace(',', '.')))
+    : ascii;
+}
+
 /** The leading number of a text, and what follows it. */
 export function splitNumber(text: string): { digits: string; rest: string } {
   const [, digits = '', rest = text] =
-    /^\+?(\d{1,3}[ \u00a0\u202f'’]\d{3}\b|[\d.,]+)\s*(.*)$/s.exec(text) ?? [];
+    /^\+?(\d{1,3}[ \u00a0\u202f'’]\d{3}\b|[\d.,]+)\s*(.*)$/s.exec(plainNumber(text)) ?? [];
   return { digits, rest };
 }
 

@@ -37,6 +37,14 @@ export function AccountOffer({ occasional }: { occasional?: boolean }) {
           label={t('account.signUp')}
           onPress={() => router.navigate('/sign-up')}
         />
+        {occasional && (
+          <Button
+            compact
+            look="surface"
+            label={t('exchange.backup.make')}
+            onPress={() => router.navigate('/backup')}
+          />
+        )}
         {canPutOff ? (
           <Button
             compact

@@ -7,6 +7,7 @@ import {
 } from '@asthma-diary/core/report/content';
 import { type DateRange, dayCount, lastDays } from '@asthma-diary/core/time/dates';
 import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileX from 'lucide-react-native/icons/file-x';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useState } from 'react';
@@ -118,6 +119,14 @@ export function ExportScreen() {
           ))}
         </RowGroup>
       </Section>
+      <RowGroup>
+        <Row
+          icon={FileSpreadsheet}
+          title={t('exchange.export.title')}
+          value="CSV, FHIR"
+          onPress={() => router.navigate('/export-data')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

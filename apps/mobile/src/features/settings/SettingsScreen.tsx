@@ -24,6 +24,7 @@ import { SampleNotice, StorageNotice } from '../diary/DiaryNotices';
 import { useDiary } from '../diary/useDiary';
 import { useEraseDiary } from '../diary/useEraseDiary';
 import { FamilySettings } from '../family/FamilySettings';
+import { ExchangeSettings } from '../export/ExchangeSettings';
 import { PollenSettings } from '../pollen/PollenSettings';
 import { usePremium } from '../premium/usePremium';
 import { useZones } from '../zones/useZones';
@@ -79,6 +80,7 @@ export function SettingsScreen() {
         <StorageNotice />
       </Section>
       <FamilySettings />
+      <ExchangeSettings />
       <PollenSettings />
       <Section title={t('settings.sections.display')}>
         <DisplaySettings />

@@ -88,12 +88,19 @@ function Welcome() {
         onPress={afterDisclaimer(() => enter.run(diaries.openLocal))}
       />
       {!signedOut && (
-        <Button
-          look="plain"
-          label={t('welcome.sample')}
-          busy={enter.busy}
-          onPress={() => enter.run(() => diaries.openSample({ days, language }))}
-        />
+        <Column gap="xs">
+          <Button
+            look="plain"
+            label={t('welcome.sample')}
+            busy={enter.busy}
+            onPress={() => enter.run(() => diaries.openSample({ days, language }))}
+          />
+          <Button
+            look="plain"
+            label={t('exchange.backup.restore')}
+            onPress={afterDisclaimer(() => router.navigate('/restore'))}
+          />
+        </Column>
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { causeOf, context, linesOf, read, sample, skipsOf, sourceOf } from '../../testing/files';
 import { openImport } from '../openImport';
+import { hasOxygenFromWatch, withLowestOxygen } from '../selection';
 import { readApple } from './readApple';
 
 const xml = sample('apple-health.xml').toString();
@@ -102,4 +103,14 @@ test('a zip that would unpack past a limit is refused before it is unpacked', as
 test('a zip that understates its size, or holds other XML, is refused at its first piece', async () => {
   expect(await causeOf(read(stating(zipSync({ 'export.xml': strToU8(padded) }), 1000)))).toBe('damaged');
   expect(await causeOf(read(zipSync({ 'export.xml': new Uint8Array(1e6) })))).toBe('unsupported');
+});
+
+test("of a watch's many SpO₂ samples, each day's lowest can be kept alone", async () => {
+  const [oxygen] = xml.match(/ <Record type="\w+OxygenSaturation.*\n/);
+  const night = Array.from({ length: 20 }, (_, index) =>
+    oxygen.replaceAll('03:20', `04:${index + 10}`).replace('0.96', '0.98'),
+  );
+  const [few, many] = [await read(xml), await read(xml.replace(oxygen, oxygen + night.join('')))];
+  expect([few, many].map(({ entries }) => hasOxygenFromWatch(entries))).toEqual([false, true]);
+  expect(withLowestOxygen(many.entries)).toEqual(few.entries);
 });

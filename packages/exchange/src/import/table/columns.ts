@@ -2,7 +2,7 @@
 import { parseDecimal } from '@asthma-diary/core/readings/typedValue';
 import { median } from 'd3-array';
 import { readDate, readTime } from '../times';
-import { isBlank, isQuantity, splitNumber, unitsOf } from '../values';
+import { isBlank, isQuantity, plainNumber, splitNumber, unitsOf } from '../values';
 import { type Meaning, meaningOf, plainWords, relieverNamed } from './headings';
 import type { Table } from './sheet';
 
@@ -30,7 +30,10 @@ const mostly = (samples: string[], fits: (cell: string) => unknown) =>
 
 /** Of the numbers that bring no unit of their own. */
 export const typicalNumber = (samples: string[]): number | undefined =>
-  median(samples, (cell) => parseDecimal(cell.replace(/(\d)[ \u00a0\u202f'’](?=\d{3})/, '$1')) || undefined);
+  median(
+    samples,
+    (cell) => parseDecimal(plainNumber(cell).replace(/(\d)[ \u00a0\u202f'’](?=\d{3})/, '$1')) || undefined,
+  );
 
 const isClock = (cell: string) => /[:a-z]/i.test(cell) && readTime(cell);
 const isRelieverWord = (cell: string) => cell.length < 25 && !/\d/.test(cell) && relieverNamed(cell);

@@ -34,25 +34,26 @@ function delimiterOf(text: string): string | undefined {
 export function readCsv(bytes: Uint8Array): Sheet {
   const text = decode(bytes).replace(/\r+\n?/g, '\n');
   if (text.trim() === '') throw new Refusal({ cause: 'empty' });
-  if (/^(%PDF|\s*[<{])|\0/.test(text.slice(0, 1024))) throw new Refusal({ cause: 'unsupported' });
+  if (/^(%PDF|\s*[<{])|\0[^]*\0/.test(text.slice(0, 1024))) throw new Refusal({ cause: 'unsupported' });
 
+  const delimiter = delimiterOf(text);
   const rows: string[][] = [];
   let count = 0;
   Papa.parse<string[]>(text, {
-    delimiter: delimiterOf(text),
+    delimiter,
     newline: '\n',
     step({ data, errors }) {
       count++;
       // A stray quote swallows the rows below it. Within one line it does no harm.
       if (errors.length > 0 && data.some((cell) => cell.trim().includes('\n')))
         throw new Refusal({ cause: 'openQuote', row: count });
-      const cells = data.slice(0, data.findLastIndex((cell) => cell.trim() !== '') + 1);
-      if (cells.length > limits.columns) throw new Refusal({ cause: 'tooManyColumns', max: limits.columns });
-      if (cells.length === 0) return;
+      const width = data.findLastIndex((cell) => cell.trim() !== '') + 1;
+      if (width > limits.columns) throw new Refusal({ cause: 'tooManyColumns', max: limits.columns });
+      if (width === 0) return;
       if (count > limits.entries) throw new Refusal({ cause: 'tooManyRows', max: limits.entries });
       while (rows.length < count - 1) rows.push([]);
-      rows.push(cells.map(tidyCell));
+      rows.push(data.slice(0, limits.columns).map(tidyCell));
     },
   });
-  return { rows };
+  return { rows, isSplitAtCommas: delimiter === ',' };
 }

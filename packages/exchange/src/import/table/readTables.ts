@@ -6,7 +6,7 @@ import { MAX_NOTE_LENGTH } from '@asthma-diary/core/records/fields';
 import { type LocalDate, MINUTE } from '@asthma-diary/core/time/dates';
 import { textFromCell } from '../../export/cells';
 import { createCollector, setOfBlows } from '../entries';
-import { type ImportContext, isFault, type Outcome, type Place } from '../outcome';
+import { type Fault, type ImportContext, isFault, type Outcome, type Place } from '../outcome';
 import { type DateOrder, dateOrders } from '../times';
 import { type Column, guessColumns, typicalNumber, unitByMagnitude } from './columns';
 import type { Meaning } from './headings';
@@ -98,6 +98,17 @@ function joinBlows(entries: ImportedEntry[]): ImportedEntry[] {
   });
 }
 
+/** A comma that was not quoted splits a note, which can be mended, or a number, which shifts every cell after it. */
+function mendOverflow({ cells }: Row, columns: Column[]): Fault | undefined {
+  const beyond = cells.slice(columns.length).filter(Boolean);
+  if (beyond.length === 0) return undefined;
+  const last = cells[columns.length - 1] ?? '';
+  if (columns.at(-1)?.role !== 'note' || /^\d*$/.test(last))
+    return { reason: 'extraCells', text: beyond.join(' ') };
+  cells.splice(columns.length - 1, cells.length, [last, ...beyond].join(', '));
+  return undefined;
+}
+
 const nameIn = (row: Row) => textFromCell(row.text('person'));
 
 function collect(
@@ -110,7 +121,7 @@ function collect(
   // Our own CSV holds a diary as it was, in which two equal entries are two.
   const collector = createCollector({ keepsRepeats: has('offset') && has('type') });
   for (const { table, columns, rows } of parts) {
-    const { sheet, headings } = table;
+    const { sheet } = table;
     if (parts.length > 1 && !rows.some(({ written }) => written)) {
       collector.skip({ reason: 'noTable', text: '', place: { label: sheet ?? '' } });
       continue;
@@ -119,22 +130,7 @@ function collect(
     for (const row of rows) {
       if (nameIn(row) && nameIn(row) !== person) continue;
       const place = { row: row.number, sheet };
-      const beyond = row.cells.slice(headings.length);
-      const endsInNote =
-        columns.at(-1)?.role === 'note' && !/^\d+$/.test(row.cells[headings.length - 1] ?? '');
-      // Unquoted commas split a note, which can be mended, or a number, which shifts every cell after it.
-      if (beyond.length > 0 && endsInNote)
-        row.cells = [
-          ...row.cells.slice(0, headings.length - 1),
-          row.cells
-            .slice(headings.length - 1)
-            .filter(Boolean)
-            .join(', '),
-        ];
-      const date =
-        beyond.length > 0 && !endsInNote
-          ? { reason: 'extraCells' as const, text: beyond.join(' ').trim() }
-          : dateOfRow(row, order);
+      const date = mendOverflow(row, columns) ?? dateOfRow(row, order);
       const { entries, faults } = isFault(date) ? { entries: [], faults: [date] } : read(row, date);
       for (const fault of faults) collector.skip({ ...fault, place });
       for (const entry of entries) collector.add(entry, place);

@@ -5,6 +5,7 @@ import { isBlown } from '@asthma-diary/core/readings/reading';
 import { MAX_NOTE_LENGTH } from '@asthma-diary/core/records/fields';
 import type { LocalDate } from '@asthma-diary/core/time/dates';
 import { isFuture, type Moment } from '@asthma-diary/core/time/moment';
+import { sort } from 'd3-array';
 import { textFromCell } from '../../export/cells';
 import { entryOf, setOfBlows } from '../entries';
 import { type Fault, type ImportContext, isFault } from '../outcome';
@@ -12,7 +13,7 @@ import type { DayPart } from '../times';
 import { isQuantity, type Quantity, rangeFault, readValue, splitBlows, unitNamed } from '../values';
 import { isSymptom, readAnswer } from './answers';
 import type { Column } from './columns';
-import { type Role, relieverNamed } from './headings';
+import { offeredRoles, type Role, relieverNamed } from './headings';
 import { cellIn, momentOfRow, type Row } from './rowTime';
 import { readTypedRow, type ValueCell } from './typedRow';
 
@@ -20,7 +21,13 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
   const having = (fits: (role: Role) => boolean) => columns.filter(({ role }) => fits(role));
   const timeColumns = having((role) => role === 'time');
   const noteColumns = having((role) => role === 'note');
-  const valueColumns = having((role) => isQuantity(role) || isSymptom(role));
+  // The row's note goes with its first entry, which must not depend on the order of the columns.
+  const valueColumns = sort(
+    having((role) => isQuantity(role) || isSymptom(role)),
+    ({ role }) => offeredRoles.findIndex((each) => each === role),
+    ({ part }) => part === 'evening',
+    ({ reliever }) => reliever === 'after',
+  );
   const isOurOwn = having((role) => role === 'offset').length > 0;
 
   function valueCells(row: Row): ValueCell[] {

@@ -14,7 +14,7 @@ import {
   type TimeOfDay,
   type WrittenDate,
 } from '../times';
-import { isBlank } from '../values';
+import { isBlank, plainNumber } from '../values';
 import type { Column } from './columns';
 import type { Role } from './headings';
 import type { Table } from './sheet';
@@ -34,7 +34,7 @@ export function cellIn(cells: string[], column?: Column): string {
 }
 
 function dateFromParts(text: Row['text']): string {
-  const [year, month, day] = [text('year'), text('month'), text('day')];
+  const [year = '', month = '', day = ''] = [text('year'), text('month'), text('day')].map(plainNumber);
   const date = year && calendarDate(Number(year), monthNamed(month), Number(day));
   return date || [year, month, day].filter(Boolean).join('/');
 }
@@ -68,7 +68,7 @@ function timeOfRow(row: Row, timeColumns: Column[], part?: DayPart): TimeOfDay |
   const texts = timeColumns
     .filter((column) => !column.part || column.part === part)
     .map((column) => cellIn(cells, column));
-  const [hour, minute] = [text('hour'), text('minute')];
+  const [hour, minute] = [text('hour'), text('minute')].map(plainNumber);
   if (hour) texts.push(minute ? `${hour}:${minute.padStart(2, '0')}` : hour);
   // "7:05" beside "PM" is one time.
   const half = texts.find((each) => /^[ap]\.?m\.?$/i.test(each));

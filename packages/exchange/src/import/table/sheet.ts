@@ -7,6 +7,8 @@ export interface Sheet {
   name?: string;
   /** As the spreadsheet numbers them, empty ones included. */
   rows: string[][];
+  /** Then cells beyond the headings come from a comma that was not quoted. Elsewhere they are columns. */
+  isSplitAtCommas?: boolean;
 }
 
 export interface Table {
@@ -63,7 +65,7 @@ function findHeadings(rows: string[][]): { headings: string[]; firstRow: number 
   return { headings: own, firstRow: best + 1 };
 }
 
-export function tableIn({ name, rows }: Sheet): Table {
+export function tableIn({ name, rows, isSplitAtCommas }: Sheet): Table {
   const { headings, firstRow } = findHeadings(rows);
   const spelled = (cells: string[]) => cells.map(plainWords).join();
   const headRows = rows.slice(0, firstRow);
@@ -73,6 +75,7 @@ export function tableIn({ name, rows }: Sheet): Table {
   const body = rows
     .map((cells, index) => ({ number: index + 1, cells }))
     .filter(({ number, cells }) => number > firstRow && cells.length > 0 && !isRepeat(cells));
-  const width = headings.length || (max(body, ({ cells }) => cells.length) ?? 0);
+  const widest = max(body, ({ cells }) => cells.length) ?? 0;
+  const width = (isSplitAtCommas && headings.length) || Math.max(headings.length, widest);
   return { sheet: name, headings: range(width).map((column) => headings[column] ?? ''), rows: body };
 }

@@ -48,6 +48,13 @@ test.each([
     'Date,Time,PEF\n2026-04-02,morning,400\n,evening,410',
     ['pef 400 morning', 'pef 410 evening'],
   ],
+  [
+    'numbers as programs write them',
+    'day,month,year,PEF,FEV1\n2.0,4.0,2026.0,4.2E+02,３.０５',
+    ['pef 420', 'fev1 3.05'],
+  ],
+  ['a column without a heading', 'Date,PEF,\n2026-04-02,400,checked', ['pef 400']],
+  ['a note with commas and no quotes', 'Date,PEF,Note\n2026-04-02,400,tight, then better', ['pef 400']],
   ['no headings', '2026-04-02,400,felt fine', ['pef 400']],
   ['headings that repeat', 'Date,PEF\n2026-04-02,400\n\nDate,PEF\n2026-04-02,410', ['pef 400', 'pef 410']],
   ['midnight for a plain date', 'Date,PEF\n2026-04-02 00:00:00,400', ['pef 400']],
