@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { handOverPdf, removeHandedOverFiles } from './handOver';
+import { handOverFile, handOverPdf, removeHandedOverFiles } from './handOver';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -23,4 +23,16 @@ test('closing the print dialog is no error, but a failure is', async () => {
     .mockRejectedValueOnce({ code: 'ERR_PRINTING_JOB_FAILED' });
   await expect(handOverPdf('print', 'diary.pdf', bytes)).resolves.toBeUndefined();
   await expect(handOverPdf('print', 'diary.pdf', bytes)).rejects.toEqual({ code: 'ERR_PRINTING_JOB_FAILED' });
+});
+
+test('a file is written in pieces and shared, and one that fails half way is not', async () => {
+  await handOverFile('backup.zip', 'application/zip', async (write) => [bytes, bytes].forEach(write));
+  const [uri] = shareAsync.mock.lastCall;
+  expect([...(await new File(uri).bytes())]).toEqual([...bytes, ...bytes]);
+
+  shareAsync.mockClear();
+  await expect(handOverFile('backup.zip', 'application/zip', () => Promise.reject('full'))).rejects.toBe(
+    'full',
+  );
+  expect([new File(uri).exists, shareAsync.mock.calls]).toEqual([false, []]);
 });

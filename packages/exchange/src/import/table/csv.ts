@@ -34,7 +34,7 @@ function delimiterOf(text: string): string | undefined {
 export function readCsv(bytes: Uint8Array): Sheet {
   const text = decode(bytes).replace(/\r+\n?/g, '\n');
   if (text.trim() === '') throw new Refusal({ cause: 'empty' });
-  if (/^(%PDF|\s*[<{])|\0[^]*\0/.test(text.slice(0, 1024))) throw new Refusal({ cause: 'unsupported' });
+  if (/^(%PDF|\s*[<{])|\0.*\0/s.test(text.slice(0, 1024))) throw new Refusal({ cause: 'unsupported' });
 
   const delimiter = delimiterOf(text);
   const rows: string[][] = [];

@@ -24,7 +24,7 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
   // The row's note goes with its first entry, which must not depend on the order of the columns.
   const valueColumns = sort(
     having((role) => isQuantity(role) || isSymptom(role)),
-    ({ role }) => offeredRoles.findIndex((each) => each === role),
+    ({ role }) => (offeredRoles as readonly Role[]).indexOf(role),
     ({ part }) => part === 'evening',
     ({ reliever }) => reliever === 'after',
   );
