@@ -2,25 +2,14 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { readPdf } from '@asthma-diary/report/testing/pdf';
 import type { Page } from '@playwright/test';
-import {
-  addReading,
-  agree,
-  button,
-  choose,
-  field,
-  heading,
-  onboard,
-  openTab,
-  startDiary,
-  tap,
-  text,
-} from './support/steps';
+import { signUp } from './support/account';
+import { addReading, agree, button, choose, heading, openTab, startDiary, tap, text } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 
 const samplePath = (name: string) => `packages/exchange/src/testing/samples/${name}`;
 const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString().slice(0, 10);
 const command = (...args: string[]) =>
-  spawnSync(process.execPath, ['dist/bin/cli.js', ...args], { encoding: 'utf8' });
+  spawnSync(process.execPath, ['dist/bin/cli.js', ...args], { encoding: 'utf8', env: { TZ: 'Europe/Berlin' } });
 
 async function pick(page: Page, label: string, file: string | { name: string; buffer: Buffer }) {
   const chooser = page.waitForEvent('filechooser');
@@ -80,7 +69,7 @@ test('a spreadsheet is imported, seen in Trends and undone', async ({ page }) =>
   await expect(text(page, 'The import was undone')).toBeVisible();
   await tap(page, 'Back');
   await openTab(page, 'Trends');
-  await expect(text(page, /No .* in this period|Nothing/)).toBeVisible();
+  await expect(text(page, 'Nothing recorded in this period')).toBeVisible();
 });
 
 test('an ambiguous date is asked about, a long export can be cancelled, and a wrong file is named', async ({
@@ -145,14 +134,7 @@ test('scenario 18: back up, wipe and restore give the same diary', async ({ page
   expect(await csvOf(page)).toBe(before);
 
   const other = await otherDevice();
-  await other.goto('/');
-  await other.getByRole('checkbox', { name: 'I understand' }).click();
-  await tap(other, 'Create account');
-  await field(other, 'E-mail').fill(`restore-${Date.now()}@example.org`);
-  await field(other, 'Password').fill('a long and rare phrase');
-  await other.getByRole('checkbox', { name: /agree|consent/i }).click();
-  await button(other, 'Create account').last().click();
-  await onboard(other);
+  await signUp(other);
   await openSetting(other, 'Backup');
   await tap(other, 'Restore a backup');
   await pick(other, 'Choose a backup', backup);

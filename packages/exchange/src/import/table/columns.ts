@@ -1,4 +1,5 @@
 /** Guesses what each column holds, from its heading and from what stands in it. */
+import { measures } from '@asthma-diary/core/readings/measures';
 import { parseDecimal } from '@asthma-diary/core/readings/typedValue';
 import { median } from 'd3-array';
 import { readDate, readTime } from '../times';
@@ -38,10 +39,11 @@ export const typicalNumber = (samples: string[]): number | undefined =>
 const isClock = (cell: string) => /[:a-z]/i.test(cell) && readTime(cell);
 const isRelieverWord = (cell: string) => cell.length < 25 && !/\d/.test(cell) && relieverNamed(cell);
 
-function looksLikePeakFlow(samples: string[], lowest: number): boolean {
-  const typical = median(samples, (cell) => parseDecimal(splitNumber(cell).digits)) ?? 0;
-  return typical >= lowest && typical <= 900;
-}
+const looksLikePeakFlow = (samples: string[], lowest: number): boolean =>
+  mostly(samples, (cell) => {
+    const number = parseDecimal(splitNumber(cell).digits) ?? 0;
+    return number >= lowest && number <= measures.pef.max;
+  });
 
 function guess(heading: string, samples: string[], hasHeadings: boolean): Meaning {
   const { unnamed, ...named } = meaningOf(heading) ?? { role: undefined };
@@ -55,7 +57,7 @@ function guess(heading: string, samples: string[], hasHeadings: boolean): Meanin
   if ((!role || unnamed || role === 'date') && !holdsDates && mostly(samples, isClock))
     return { role: 'time', part: named.role && named.part };
   if (named.role && !unnamed) return named;
-  if (named.role) return named.unit || looksLikePeakFlow(samples, 50) ? named : { role: 'ignore' };
+  if (named.role) return named.unit || looksLikePeakFlow(samples, measures.pef.childMin) ? named : { role: 'ignore' };
   if (hasHeadings) return { role: 'ignore' };
   // Without a heading, only values that can be nothing else are taken for peak flow.
   if (looksLikePeakFlow(samples, 200)) return { role: 'pef' };

@@ -94,6 +94,8 @@ export function momentOfRow(
 ): Moment | Fault {
   const time = timeOfRow(row, timeColumns, part);
   if (isFault(time)) return time;
-  const moment = momentOfWritten(date, { ...time, part: part ?? time.part });
-  return part && partOfDay(moment) !== part ? momentOfWritten(date, { part, offset: time.offset }) : moment;
+  const stated = part ?? time.part;
+  const moment = momentOfWritten(date, { ...time, part: stated });
+  const disagree = stated && partOfDay(moment) !== stated;
+  return disagree ? momentOfWritten(date, { part: stated, offset: time.offset }) : moment;
 }
