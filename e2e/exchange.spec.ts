@@ -9,7 +9,10 @@ import { expect, expectAccessible, test } from './support/test';
 const samplePath = (name: string) => `packages/exchange/src/testing/samples/${name}`;
 const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString().slice(0, 10);
 const command = (...args: string[]) =>
-  spawnSync(process.execPath, ['dist/bin/cli.js', ...args], { encoding: 'utf8', env: { TZ: 'Europe/Berlin' } });
+  spawnSync(process.execPath, ['dist/bin/cli.js', ...args], {
+    encoding: 'utf8',
+    env: { TZ: 'Europe/Berlin' },
+  });
 
 async function pick(page: Page, label: string, file: string | { name: string; buffer: Buffer }) {
   const chooser = page.waitForEvent('filechooser');

@@ -23,7 +23,8 @@ interface SegmentedProps<Value> {
 /** One of a few. Wraps when the labels no longer fit side by side. */
 export function Segmented<Value>({ label, options, value, onChange, onClear }: SegmentedProps<Value>) {
   const styles = useStyles();
-  const flexBasis = useTheme().textScale > 1.25 ? '40%' : options.length > 5 ? '30%' : 'auto';
+  const flexBasis =
+    useTheme().textScale > 1.25 || options.length > 9 ? '40%' : options.length > 5 ? '30%' : 'auto';
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map((option) => {

@@ -4,6 +4,7 @@
  */
 import type { Bytes } from '@asthma-diary/core/files/file';
 import { doseIdOf } from '@asthma-diary/core/medicines/occurrences';
+import { counterpartOf, inOrderAdded } from '@asthma-diary/core/people/family';
 import { type Envelope, parentIdOf, type RawBody } from '@asthma-diary/core/records/envelope';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { medicineReminderId } from '@asthma-diary/core/reminders/reminder';
@@ -39,23 +40,23 @@ async function ownerOfAny(store: Store, ids: string[]): Promise<string | undefin
   return owner?.id;
 }
 
-const plain = (name = '') => name.trim().toLowerCase();
-
-/** Without shared records, a person is taken for the one of the same name. */
+/** In the order in which they were added. Without shared records, names decide, as when two diaries are joined. */
 export async function suggestPlacements(store: Store, { records }: Backup): Promise<Placement[]> {
+  const theirs = inOrderAdded(
+    records.flatMap(({ kind, id, body }) => (kind === 'person' ? { ...body, kind, id, personId: id } : [])),
+  );
   const placements: Placement[] = [];
-  for (const { id, body } of records.filter(({ kind }) => kind === 'person')) {
-    const theirs = records.filter(({ personId }) => personId === id).map((record) => record.id);
-    const into = await ownerOfAny(store, theirs);
-    placements.push({ id, name: body?.name as string | undefined, into, isCertain: into !== undefined });
+  for (const { id, name } of theirs) {
+    const into = await ownerOfAny(
+      store,
+      records.flatMap((record) => (record.personId === id ? record.id : [])),
+    );
+    placements.push({ id, name, into, isCertain: into !== undefined });
   }
-  const people = await store.list('person');
-  for (const placement of placements) {
-    const free = people.filter(({ id }) => placements.every(({ into }) => into !== id));
-    const namesake = free.find(({ name }) => plain(name) === plain(placement.name));
-    // Someone who has just set up a new phone has given no name yet.
-    const isOnlyPair = people.length === 1 && placements.length === 1 && !free[0]?.name;
-    placement.into ??= (namesake ?? (isOnlyPair ? free[0] : undefined))?.id;
+  const own = await store.list('person');
+  for (const [index, person] of theirs.entries()) {
+    const [placement, counterpart] = [placements[index], counterpartOf(person, theirs, own)?.id];
+    if (placement && placements.every(({ into }) => into !== counterpart)) placement.into ??= counterpart;
   }
   return placements;
 }
@@ -108,7 +109,7 @@ export const restoreBackup = (store: Store, backup: Backup, { placements, accoun
     const renamed = (id: string) => ids.get(id) ?? id;
     const withNewIds = (body: RawBody | null): RawBody =>
       JSON.parse(JSON.stringify(body), (_, value) => (typeof value === 'string' ? renamed(value) : value));
-    // Two records of a person may be years apart or by other hands, so they are joined, and this diary's answers stand.
+    // The versions of two records of one person say nothing about each other, so this diary's answers stand.
     const isJoined = ({ id }: Envelope) =>
       renamed(id) !== id && own.some((person) => person.id === renamed(id));
     const records = backup.records
@@ -123,7 +124,13 @@ export const restoreBackup = (store: Store, backup: Backup, { placements, accoun
     await transaction.put(winners, { dirty: true });
     for (const { id, body } of backup.records.filter(isJoined)) {
       const person = await transaction.get('person', renamed(id));
-      if (person) await transaction.save([{ ...body, ...person }]);
+      if (person) await transaction.save([{ ...body, ...person, addedAt: person.addedAt }]);
+    }
+
+    // Those who join a diary come after its own people.
+    for (const [index, { id, into }] of placements.entries()) {
+      const added = own.length > 0 && !into && (await transaction.get('person', renamed(id)));
+      if (added) await transaction.save([{ ...added, addedAt: store.now() + index }]);
     }
 
     let done = 0;

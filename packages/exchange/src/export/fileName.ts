@@ -1,5 +1,6 @@
-/** Any system takes it as a file name, whatever a person is called. */
-export function fileNameOf(parts: (string | undefined)[], ending: string): string {
-  const safe = parts.map((part = '') => [...part.replace(/[^\p{L}\p{N}]+/gu, '-')].slice(0, 40).join(''));
-  return `${safe.filter(Boolean).join('_')}.${ending}`;
-}
+/** Without an ending. Any system takes it, whatever a person is called. */
+export const fileNameOf = (...parts: (string | undefined)[]): string =>
+  parts
+    .map((part = '') => [...part.normalize().replace(/[^\p{L}\p{N}]+/gu, '-')].slice(0, 40).join(''))
+    .filter(Boolean)
+    .join('_');

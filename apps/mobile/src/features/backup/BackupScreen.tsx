@@ -29,7 +29,7 @@ export function BackupScreen() {
   async function backUp({ code, begin }: TaskTools) {
     const onProgress = begin(t('exchange.backup.making'));
     const content = await backupContent(store, diaries.opened()?.files);
-    const name = fileNameOf([t('exchange.backup.fileName'), todayAt(content.madeAt)], 'zip');
+    const name = `${fileNameOf(t('exchange.backup.fileName'), todayAt(content.madeAt))}.zip`;
     setMissing(
       await handOverFile(name, 'application/zip', (write) =>
         code.writeBackup(content, { write, checksum, onProgress }),

@@ -1,5 +1,6 @@
 /** Lies outside the diary's screens, so that a new device can restore before it has a diary. */
 import { type Placement, restoreBackup, suggestPlacements } from '@asthma-diary/client/exchange/restore';
+import { listPeople } from '@asthma-diary/client/people/people';
 import type { Store } from '@asthma-diary/client/store/store';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import type { OpenedBackup } from '@asthma-diary/exchange/backup/openBackup';
@@ -52,7 +53,7 @@ function Restore({ isFresh }: { isFresh: boolean }) {
       const backup = await code.openBackup(picked, checksum, begin(t('exchange.backup.checking')));
       await withTarget(async (store) => {
         const placements = await suggestPlacements(store, backup);
-        setChecked({ source: picked, backup, placements, people: await store.list('person') });
+        setChecked({ source: picked, backup, placements, people: await listPeople(store) });
       });
     } catch (error) {
       picked.discard();

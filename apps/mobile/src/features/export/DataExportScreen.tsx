@@ -11,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { Segmented } from '@/ui/choices';
 import { Field } from '@/ui/Field';
 import { Card, Footnote, Section } from '@/ui/layout';
+import { useOwner } from '@/ui/owner';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/toast';
@@ -36,6 +37,7 @@ interface Props {
 function ExportButton({ format, write }: Props) {
   const { t } = useWording();
   const { store, person, personId, isSample } = useDiary();
+  const owner = useOwner();
   const task = useFileTask();
   const { ending, mime, icon, label } = formats[format];
 
@@ -48,7 +50,7 @@ function ExportButton({ format, write }: Props) {
     await onProgress(0.4);
     const text = write(code, { person, entries, bests, medicines, now: store.now(), isSample });
     await onProgress(0.9);
-    const name = fileNameOf([t('report.fileName'), person.name, todayAt(store.now())], ending);
+    const name = `${fileNameOf(t('report.fileName'), owner?.name, todayAt(store.now()))}.${ending}`;
     await handOverFile(name, mime, async (take) => take(new TextEncoder().encode(text)));
     if (destinations.includes('download')) showToast({ message: t('exchange.export.done') });
   }

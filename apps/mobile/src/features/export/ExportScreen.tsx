@@ -6,6 +6,7 @@ import {
   reportTopics,
 } from '@asthma-diary/core/report/content';
 import { type DateRange, dayCount, lastDays } from '@asthma-diary/core/time/dates';
+import { fileNameOf } from '@asthma-diary/exchange/export/fileName';
 import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -18,6 +19,7 @@ import { ErrorText, Field } from '@/ui/Field';
 import { Loaded } from '@/ui/Loaded';
 import { Footnote, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
+import { useOwner } from '@/ui/owner';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { CheckRow } from '@/ui/toggles';
@@ -29,6 +31,7 @@ import { PdfButtons } from './PdfButtons';
 function HandOver({ content, stale }: { content: ReportContent; stale: boolean }) {
   const { t } = useWording();
   const { person, isSample } = useDiary();
+  const owner = useOwner();
   const { entries, range } = content;
   if (entries.length === 0)
     return <Notice tone="quiet" icon={FileX} title={t('report.nothing')} body={t('report.nothingBody')} />;
@@ -36,7 +39,7 @@ function HandOver({ content, stale }: { content: ReportContent; stale: boolean }
     <>
       <Footnote>{t('report.entries', { count: entries.length })}</Footnote>
       <PdfButtons
-        fileName={`${t('report.fileName')}_${range.from}_${range.to}`}
+        fileName={fileNameOf(t('report.fileName'), owner?.name, range.from, range.to)}
         busy={stale}
         make={({ makeReport }, options) => makeReport({ ...content, person, isSample }, options)}
       />

@@ -57,7 +57,7 @@ function Sources() {
   );
 }
 
-function Import() {
+export function ImportScreen() {
   const { t, weightUnit } = useWording();
   const { store, person } = useDiary();
   const task = useFileTask();
@@ -98,6 +98,3 @@ function Import() {
     </Screen>
   );
 }
-
-/** A file that was opened for one person is never left standing for another. */
-export const ImportScreen = () => <Import key={useDiary().personId} />;

@@ -1,4 +1,5 @@
 import { importEntries, newEntries, type PastImport } from '@asthma-diary/client/exchange/imports';
+import { findByName } from '@asthma-diary/core/people/family';
 import type { ReportTopic } from '@asthma-diary/core/report/content';
 import type { OpenedImport } from '@asthma-diary/exchange/import/openImport';
 import {
@@ -73,7 +74,7 @@ export function PreviewScreen({ file, onClose }: { file: ChosenFile; onClose(sto
   return (
     <Screen title={t('exchange.import.title')} subtitle={file.name} footer={task.around(buttons)}>
       <Questions questions={questions} choices={choices} onChange={setChoices} />
-      {personName && person.name && personName !== person.name && (
+      {personName && person.name && !findByName([person], personName) && (
         <Notice
           icon={Users}
           title={t('exchange.import.otherPerson', { name: personName })}

@@ -57,7 +57,8 @@ function guess(heading: string, samples: string[], hasHeadings: boolean): Meanin
   if ((!role || unnamed || role === 'date') && !holdsDates && mostly(samples, isClock))
     return { role: 'time', part: named.role && named.part };
   if (named.role && !unnamed) return named;
-  if (named.role) return named.unit || looksLikePeakFlow(samples, measures.pef.childMin) ? named : { role: 'ignore' };
+  if (named.role)
+    return named.unit || looksLikePeakFlow(samples, measures.pef.childMin) ? named : { role: 'ignore' };
   if (hasHeadings) return { role: 'ignore' };
   // Without a heading, only values that can be nothing else are taken for peak flow.
   if (looksLikePeakFlow(samples, 200)) return { role: 'pef' };
