@@ -8,13 +8,15 @@ import Papa from 'papaparse';
 const COLUMNS = ['t_s', 'flow_l_s'];
 const MAX_SAMPLES = 2_000_000;
 
+const plain = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
+
 function rowsOf(text: string): { line: number; time: number; flow: number }[] {
   const lines = text.split(/\r\n?|\n/);
-  const start = lines.findIndex((line) => COLUMNS.every((name) => line.toLowerCase().includes(name)));
+  const start = lines.findIndex((line) => COLUMNS.every((name) => plain(line).includes(plain(name))));
   if (start < 0) throw new Error(`no header line names the columns ${COLUMNS.join(' and ')}`);
   const { delimiter } = Papa.parse(lines[start] ?? '').meta;
   const [header = [], ...rows] = Papa.parse<string[]>(lines.slice(start).join('\n'), { delimiter }).data;
-  const places = COLUMNS.map((name) => header.findIndex((cell) => cell.trim().toLowerCase() === name));
+  const places = COLUMNS.map((name) => header.findIndex((cell) => plain(cell) === plain(name)));
 
   return rows.flatMap((cells, index) => {
     if (cells.every((cell) => cell.trim() === '')) return [];

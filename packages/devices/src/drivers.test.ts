@@ -114,13 +114,10 @@ describe('a spirometer on the open standard', () => {
   const from = (...bodies: number[][]) => accepted('sig-ghs', ...packetsOf(...bodies));
 
   test('sends what the manual shows', () => {
-    const flow = '03042100010' + '0d4500200e00b010000fdecffff00640000fc010202000000f055c05d';
-    const result =
-      '07ff2800000002' +
-      '011100090008540200000000' +
-      '0ca40100' +
-      '0001110009000a540200000040063601' +
-      '00fe';
+    const [flow, result] = [
+      '03 04 2100 0100 d4500200 e00b 010000fd ecffff00 640000fc 01 02 02000000 f055 c05d',
+      '07 ff 2800 0000 02  01 1100 0900 08540200 0000 000c a4010000  01 1100 0900 0a540200 0000 4006 360100fe',
+    ].map((spaced) => spaced.replaceAll(' ', ''));
     expect(decode('sig-ghs', flow)).toEqual([
       { event: 'flow', trace: { interval: 0.01, flows: [expect.closeTo(2), expect.closeTo(4)] } },
       expect.anything(),
@@ -158,6 +155,9 @@ describe('a spirometer on the open standard', () => {
     expect(from(...stream, bundle([...results(0), readingStatus([217724])]))).toEqual([]);
     expect(from(...stream, bundle([...results(), readingStatus([217725])]))).toHaveLength(2);
   });
+
+  test('may refuse a blow without giving values', () =>
+    expect(decode('sig-ghs', ...packetsOf(readingStatus([217721])))).toMatchObject([{ event: 'blow', verdict: 'earlyStop' }]));
 
   test('may use packets of any size', () =>
     fc.assert(

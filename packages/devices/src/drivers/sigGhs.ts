@@ -50,7 +50,7 @@ interface Pending extends Omit<ReportedBlow, 'trace'> {
 
 function finish({ stream, hasBegun, hasGap, ...result }: Pending): DeviceEvent[] {
   const hasValues = result.pef !== undefined || result.fev1 !== undefined;
-  if (!hasValues && !hasBegun) return [];
+  if (!hasValues && !hasBegun && (result.verdict ?? 'good') === 'good') return [];
   const isWhole = hasBegun && !hasGap && stream && (hasValues || stream.interval <= INTERVAL.toMeasure);
   return [{ event: 'blow', ...result, trace: isWhole ? stream : undefined }];
 }
