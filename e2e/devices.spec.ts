@@ -7,6 +7,7 @@ import {
   agree,
   answer,
   button,
+  choose,
   field,
   heading,
   openTab,
@@ -116,13 +117,22 @@ test("scenario 19: a scale whose clock says 2000 gets the phone's time; a far we
   await hurryTo(page, /Weight · Today, 08:0/);
   await tap(page, 'Save');
 
+  await openTab(page, 'Settings');
+  await tap(page, /^Add a person/);
+  await field(page, 'Name').fill('Mia');
+  await field(page, 'Name for the diary so far').fill('Kim');
+  await tap(page, 'Save');
+  await choose(page, 'Kim');
   await pairAndMeasure(page, 'MIBFS Sim');
   await hurryTo(page, 'Whose weight is this?');
   await tap(page, 'Save');
   await expect(text(page, 'Choose whose weight this is.')).toBeVisible();
-  await answer(page, 'Whose weight is this?', 'Someone else');
+  await answer(page, 'Whose weight is this?', 'Mia');
   await tap(page, 'Save');
   await expect(heading(page, 'Today')).toBeVisible();
+  await choose(page, 'Mia');
+  await expect(text(page, /^Weight 31\.2\skg/)).toBeVisible();
+  await choose(page, 'Kim');
 
   // The weight that was typed a moment before has been updated.
   await page.goto('/history');

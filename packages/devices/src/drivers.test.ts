@@ -157,7 +157,9 @@ describe('a spirometer on the open standard', () => {
   });
 
   test('may refuse a blow without giving values', () =>
-    expect(decode('sig-ghs', ...packetsOf(readingStatus([217721])))).toMatchObject([{ event: 'blow', verdict: 'earlyStop' }]));
+    expect(decode('sig-ghs', ...packetsOf(readingStatus([217721])))).toMatchObject([
+      { event: 'blow', verdict: 'earlyStop' },
+    ]));
 
   test('may use packets of any size', () =>
     fc.assert(

@@ -1,4 +1,5 @@
 import { loadZones } from '@asthma-diary/client/diary/entries';
+import { listPeople } from '@asthma-diary/client/people/people';
 import { loadLastWeight, loadSeenValues } from '@asthma-diary/client/readings/saveMeasurement';
 import { personalBestAt } from '@asthma-diary/core/readings/zones';
 import { bestValues } from '@asthma-diary/core/spirometry/blows';
@@ -33,7 +34,7 @@ export async function loadSetup({ store, personId }: Diary, deviceId?: string) {
     seen: await loadSeenValues(store),
     best: personalBestAt((await loadZones(store, personId)).bests, store.now())?.value,
     weighers: {
-      people: await store.list('person'),
+      people: await listPeople(store),
       personId,
       lastWeight: await loadLastWeight(store, personId),
     },
@@ -77,6 +78,8 @@ export function MeasureForm({ setup }: { setup: Setup }) {
       subtitle={describeDevice(device, wording)}
       form={form}
       onSave={save}
+      // A weight may go to someone else, so the button names nobody.
+      saveLabel={device.kind === 'scale' ? wording.t('common.save') : undefined}
       onDone={goHome}
     >
       {device.kind === 'spirometer' && <LiveCurve measurement={measurement} personalBest={setup.best} />}

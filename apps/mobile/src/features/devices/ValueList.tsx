@@ -11,13 +11,14 @@ import { FormChoice } from '@/ui/form/fields';
 import { Card, Column, Footnote } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useWording } from '@/ui/wording';
+import { usePeople } from '../family/usePeople';
 import { type MeasureValues, NOBODY, ownerField } from './useSaveMeasurement';
 
 function WhoseWeight({ value, weighers: { people, lastWeight } }: { value: DatedValue; weighers: Weighers }) {
   const { t, format } = useWording();
   const name = ownerField(value);
   const { errors } = useFormState<MeasureValues>({ name });
-  const unnamed = t(people.length > 1 ? 'devices.unnamed' : 'devices.mine');
+  const { names } = usePeople();
   return (
     <FormChoice
       name={name}
@@ -31,7 +32,7 @@ function WhoseWeight({ value, weighers: { people, lastWeight } }: { value: Dated
       options={[
         ...people
           .filter((person) => mayWeigh(person, value))
-          .map(({ id, name }) => ({ value: id, label: name ?? unnamed })),
+          .map(({ id }) => ({ value: id, label: names[id] ?? t('devices.mine') })),
         { value: NOBODY, label: t('devices.someoneElse') },
       ]}
     />
