@@ -40,6 +40,8 @@ function checkBytecode() {
   for (const platform of ['ios', 'android']) {
     const bundle = readFileSync(join(folder, fileMetadata[platform].bundle));
     assert.equal(bundle.toString('hex', 0, 8), HERMES_MAGIC, `the ${platform} bundle is not Hermes bytecode`);
+    assert(bundle.includes('vitalograph-4000'), `the ${platform} bundle lacks the drivers`);
+    assert(!bundle.includes('Sim Spirometer'), `the ${platform} bundle holds the simulated devices`);
   }
   rmSync(folder, { recursive: true });
 }
