@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, not at start.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Under `npm run dev`, the app and the API share one origin, as they do when deployed.
 if (process.env.API_PORT) {
   const target = `http://127.0.0.1:${process.env.API_PORT}`;
