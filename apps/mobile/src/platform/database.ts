@@ -1,13 +1,13 @@
 import type { Databases } from '@asthma-diary/client/diary/openDiary';
 import type { SqlValue } from '@asthma-diary/client/store/database';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { unlockDatabase } from './databaseAccess';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { openFile, unlockDatabase } from './databaseAccess';
 
 const fileOf = (name: string) => `${name}.db`;
 
 export const databases: Databases = {
   async connect(name) {
-    const database = await openDatabaseAsync(fileOf(name));
+    const database = await openFile(fileOf(name));
     await unlockDatabase(database);
     return {
       exec: (sql) => database.execAsync(sql),
@@ -18,7 +18,7 @@ export const databases: Databases = {
 
   async erase(name) {
     // Phones refuse to delete a database that does not exist, and opening one creates it.
-    await (await openDatabaseAsync(fileOf(name))).closeAsync();
+    await (await openFile(fileOf(name))).closeAsync();
     await deleteDatabaseAsync(fileOf(name));
   },
 };

@@ -2,7 +2,7 @@
 
 import { getRandomBytes } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import type { SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { keystoreOptions } from './keystore';
 
 const KEY_NAME = 'database-key';
@@ -29,3 +29,5 @@ export async function unlockDatabase(database: SQLiteDatabase): Promise<void> {
     throw error;
   }
 }
+
+export const openFile = (name: string): Promise<SQLiteDatabase> => openDatabaseAsync(name);

@@ -1,4 +1,5 @@
 /** The design tokens of LOOK.md. No other file names a colour or a text size. */
+import { once } from '@asthma-diary/core/wording/once';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -92,8 +93,8 @@ export const useTheme = (): Theme => useContext(ThemeContext);
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   make: (colors: Colors) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(make(light)), dark: StyleSheet.create(make(dark)) };
-  return (): Styles => sheets[useTheme().scheme];
+  const sheetFor = once((scheme: Theme['scheme']) => StyleSheet.create(make(palettes[scheme])));
+  return (): Styles => sheetFor(useTheme().scheme);
 }
 
 export function fontOf(style: TypeStyle, textScale: number) {

@@ -3,6 +3,7 @@ import { type Entry, entryKinds, isShown } from '@asthma-diary/core/history/entr
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { addDays, type DateRange, type LocalDate } from '@asthma-diary/core/time/dates';
 import { dateOf, wallTimeOf } from '@asthma-diary/core/time/moment';
+import { together } from '../store/batch';
 import type { Reader } from '../store/reader';
 import type { Store } from '../store/store';
 
@@ -11,15 +12,14 @@ export interface StoredZones {
   limits: DiaryRecord<'zoneLimits'>[];
 }
 
-export const loadZones = async (reader: Reader, personId: string): Promise<StoredZones> => ({
-  bests: await reader.list('personalBest', { personId }),
-  limits: await reader.list('zoneLimits', { personId }),
-});
+export const loadZones = (reader: Reader, personId: string): Promise<StoredZones> =>
+  together({
+    bests: reader.list('personalBest', { personId }),
+    limits: reader.list('zoneLimits', { personId }),
+  });
 
-export const loadEntryContext = async (reader: Reader, personId: string): Promise<EntryContext> => ({
-  zones: await loadZones(reader, personId),
-  medicines: await reader.list('medicine', { personId }),
-});
+export const loadEntryContext = (reader: Reader, personId: string): Promise<EntryContext> =>
+  together({ zones: loadZones(reader, personId), medicines: reader.list('medicine', { personId }) });
 
 /** Everything recorded on those days, oldest first. */
 export async function loadEntries(

@@ -10,6 +10,7 @@ import { dateOf, todayAt } from '@asthma-diary/core/time/moment';
 import { loadRelievers, type Reliever } from '../doses/relief';
 import { loadPlans } from '../plan/plans';
 import { measureAgainAt } from '../reminders/measureAgain';
+import { together } from '../store/batch';
 import { type Reader, readerOn } from '../store/reader';
 import type { Store } from '../store/store';
 import { loadEntries, loadEntryContext } from './entries';
@@ -38,19 +39,30 @@ export const hideNotice = (store: Store, personId: string): Promise<void> =>
   store.setNote(noticeHiddenOf(personId), store.now() + 7 * DAY);
 
 async function readYellow(reader: Reader, personId: string, now: number): Promise<Today['yellow']> {
-  const [plan] = await loadPlans(reader, personId);
-  const at = await measureAgainAt(reader, personId);
+  const [[plan], at] = await Promise.all([loadPlans(reader, personId), measureAgainAt(reader, personId)]);
   return { steps: plan?.yellow, remindingAt: at && at > now ? at : undefined };
 }
 
 async function readToday(reader: Reader, personId: string, now: number): Promise<Today> {
   const today = todayAt(now);
-  const recent = await loadEntries(reader, personId, { from: noticeRange(today).from });
+  const {
+    recent,
+    context,
+    relievers,
+    hiddenUntil = 0,
+    dismissed = [],
+    peakFlows: [lastPeakFlow],
+    readings,
+  } = await together({
+    recent: loadEntries(reader, personId, { from: noticeRange(today).from }),
+    context: loadEntryContext(reader, personId),
+    relievers: loadRelievers(reader, personId),
+    hiddenUntil: reader.note<number>(noticeHiddenOf(personId)),
+    dismissed: reader.note<string[]>(dismissalsOf(personId)),
+    peakFlows: reader.list('reading', { personId, where: { type: 'pef' }, newest: 1 }),
+    readings: reader.list('reading', { personId, newest: 1 }),
+  });
   const notice = earlyNotice(diaryDays(recent), today);
-  const hiddenUntil = (await reader.note<number>(noticeHiddenOf(personId))) ?? 0;
-  const context = await loadEntryContext(reader, personId);
-  const dismissed = (await reader.note<string[]>(dismissalsOf(personId))) ?? [];
-  const [lastPeakFlow] = await reader.list('reading', { personId, where: { type: 'pef' }, newest: 1 });
   const isYellow =
     lastPeakFlow &&
     dateOf(lastPeakFlow) >= today &&
@@ -62,8 +74,8 @@ async function readToday(reader: Reader, personId: string, now: number): Promise
     lastPeakFlow,
     noticeFacts: notice.state === 'worse' && now >= hiddenUntil ? notice.facts : undefined,
     yellow: isYellow ? await readYellow(reader, personId, now) : undefined,
-    relievers: await loadRelievers(reader, personId),
-    hasReadings: Boolean(lastPeakFlow) || (await reader.list('reading', { personId, newest: 1 })).length > 0,
+    relievers,
+    hasReadings: readings.length > 0,
   };
 }
 

@@ -31,8 +31,11 @@ export interface Reliever {
 
 /** By name, so that their buttons keep their places. Never empty. */
 export async function loadRelievers(reader: Reader, personId: string): Promise<Reliever[]> {
-  const schedules = await reader.list('schedule', { personId });
-  const relievers = (await reader.list('medicine', { personId })).flatMap(({ id, name, form }) => {
+  const [schedules, medicines] = await Promise.all([
+    reader.list('schedule', { personId }),
+    reader.list('medicine', { personId }),
+  ]);
+  const relievers = medicines.flatMap(({ id, name, form }) => {
     const { reliever, asNeeded, stopped } = regimenIn(
       schedules.filter(({ medicineId }) => medicineId === id),
     );

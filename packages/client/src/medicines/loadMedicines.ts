@@ -5,7 +5,8 @@ import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { RECENT_USE_DAYS } from '@asthma-diary/core/stock/outlook';
 import { type DateRange, daysBetween, type LocalDate, lastDays } from '@asthma-diary/core/time/dates';
 import { dateOf, todayAt } from '@asthma-diary/core/time/moment';
-import type { Reader } from '../store/reader';
+import { together } from '../store/batch';
+import { type Reader, readerOn } from '../store/reader';
 import type { Store } from '../store/store';
 import { loadPacks } from './stock';
 
@@ -24,17 +25,11 @@ export async function loadHistory(
 ): Promise<MedicineHistory> {
   const schedules = known ?? (await loadSchedules(reader, medicineId));
   if (schedules.every(({ slots }) => slots.length === 0)) return { medicineId, schedules, doses: [] };
-  const [lastTaken] = await reader.list('dose', {
-    parentId: medicineId,
-    where: { status: 'taken' },
-    newest: 1,
-  });
-  return {
-    medicineId,
-    schedules,
-    doses: await reader.list('dose', { parentId: medicineId, due }),
-    lastTaken,
-  };
+  const [doses, [lastTaken]] = await Promise.all([
+    reader.list('dose', { parentId: medicineId, due }),
+    reader.list('dose', { parentId: medicineId, where: { status: 'taken' }, newest: 1 }),
+  ]);
+  return { medicineId, schedules, doses, lastTaken };
 }
 
 const asNeededDoses = async (reader: Reader, parentId: string, range: DateRange) =>
@@ -58,24 +53,37 @@ async function recentUseOf(
   );
 }
 
-export async function loadStatus(store: Store, medicine: StoredMedicine): Promise<MedicineStatus> {
+async function readStatus(store: Store, reader: Reader, medicine: StoredMedicine): Promise<MedicineStatus> {
   const now = store.now();
   const today = todayAt(now);
-  const schedules = await loadSchedules(store, medicine.id);
-  const regimen = regimenIn(schedules);
-  const history = await loadHistory(store, medicine.id, statusRange(regimen, today), schedules);
-  const recentUse = regimen.asNeeded ? await recentUseOf(store, medicine.id, schedules, today) : 0;
-  return statusOf(
-    { ...history, medicine, schedules, recentUse, packs: await loadPacks(store, medicine.id) },
-    now,
-  );
+  async function readDoses() {
+    const schedules = await loadSchedules(reader, medicine.id);
+    const regimen = regimenIn(schedules);
+    return together({
+      schedules,
+      history: loadHistory(reader, medicine.id, statusRange(regimen, today), schedules),
+      recentUse: regimen.asNeeded ? recentUseOf(reader, medicine.id, schedules, today) : 0,
+    });
+  }
+  const [{ history, ...use }, packs] = await Promise.all([
+    readDoses(),
+    loadPacks(store, reader, medicine.id),
+  ]);
+  return statusOf({ ...history, ...use, medicine, packs }, now);
 }
 
+export const loadStatus = (store: Store, medicine: StoredMedicine): Promise<MedicineStatus> =>
+  store.snapshot((sql) => readStatus(store, readerOn(sql), medicine));
+
 /** By name. Without a person, everyone's. */
-export async function loadMedicines(store: Store, personId?: string): Promise<MedicineStatus[]> {
-  const medicines = (await store.list('medicine', { personId })).sort((a, b) => a.name.localeCompare(b.name));
-  return Promise.all(medicines.map((medicine) => loadStatus(store, medicine)));
-}
+export const loadMedicines = (store: Store, personId?: string): Promise<MedicineStatus[]> =>
+  store.snapshot(async (sql) => {
+    const reader = readerOn(sql);
+    const medicines = (await reader.list('medicine', { personId })).sort((a, b) =>
+      a.name.localeCompare(b.name),
+    );
+    return Promise.all(medicines.map((medicine) => readStatus(store, reader, medicine)));
+  });
 
 export async function loadAccounts(
   store: Store,

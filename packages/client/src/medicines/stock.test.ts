@@ -113,7 +113,7 @@ test('any order of arrival gives the same stock, and undoing restores it, whatev
       const { id } = (await phone.add(RELIEVER)).medicine;
       const records = generated.map((event) => ({ ...recordOf(event, id), id: randomUUID(), personId }));
       const check = async (stored) =>
-        expect((await loadPacks(store, id))?.map(({ left }) => left)).toEqual(
+        expect((await loadPacks(store, store, id))?.map(({ left }) => left)).toEqual(
           packsAfter([...stored].reverse())?.map(({ left }) => left),
         );
       for (const [index, record] of records.entries())

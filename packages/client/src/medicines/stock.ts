@@ -3,8 +3,7 @@ import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { type Pack, packsAfter, type StockChange } from '@asthma-diary/core/stock/stock';
 import { DAY, dateOfWallTime } from '@asthma-diary/core/time/dates';
 import { momentAt } from '@asthma-diary/core/time/moment';
-import type { Sql } from '../store/database';
-import { type Reader, readerOn } from '../store/reader';
+import type { Reader } from '../store/reader';
 import type { Store } from '../store/store';
 
 /** It lies a little in the past, since any change before it throws it away. */
@@ -15,27 +14,21 @@ interface Checkpoint {
   packs?: Pack[];
 }
 
-async function readCheckpoint(sql: Sql, medicineId: string): Promise<Checkpoint | undefined> {
-  const [row] = await sql<{ at: number; state: string }>(
-    'SELECT at, state FROM checkpoints WHERE parent_id = ?',
-    [medicineId],
-  );
-  return row && { at: row.at, ...JSON.parse(row.state) };
-}
+const readCheckpoint = (reader: Reader, medicineId: string) =>
+  reader.json<Checkpoint>(`SELECT json_set(state, '$.at', at) FROM checkpoints WHERE parent_id = ?`, [
+    medicineId,
+  ]);
 
 async function eventsSince(reader: Reader, parentId: string, checkpoint?: Checkpoint) {
   const selection = { parentId, range: { from: checkpoint && dateOfWallTime(checkpoint.at - DAY) } };
-  const events = [
-    ...(await reader.list('stockChange', selection)),
-    ...(await reader.list('dose', selection)),
-  ];
-  return events.filter(({ at }) => !checkpoint || at >= checkpoint.at);
+  const events = await Promise.all([reader.list('stockChange', selection), reader.list('dose', selection)]);
+  return events.flat().filter(({ at }) => !checkpoint || at >= checkpoint.at);
 }
 
 /** In a transaction, so that no write can come between reading the events and keeping their sum. */
 const advanceCheckpoint = (store: Store, medicineId: string) =>
   store.transact(async (transaction) => {
-    const previous = await readCheckpoint(transaction.sql, medicineId);
+    const previous = await readCheckpoint(transaction, medicineId);
     const at = store.now() - CHECKPOINT_AGE.fresh;
     const events = await eventsSince(transaction, medicineId, previous);
     const packs = packsAfter(
@@ -49,11 +42,14 @@ const advanceCheckpoint = (store: Store, medicineId: string) =>
     ]);
   });
 
-export async function loadPacks(store: Store, medicineId: string): Promise<Pack[] | undefined> {
-  const { checkpoint, events } = await store.snapshot(async (sql) => {
-    const checkpoint = await readCheckpoint(sql, medicineId);
-    return { checkpoint, events: await eventsSince(readerOn(sql), medicineId, checkpoint) };
-  });
+/** `reader` is a snapshot's, so that no write comes between the checkpoint and the events after it. */
+export async function loadPacks(
+  store: Store,
+  reader: Reader,
+  medicineId: string,
+): Promise<Pack[] | undefined> {
+  const checkpoint = await readCheckpoint(reader, medicineId);
+  const events = await eventsSince(reader, medicineId, checkpoint);
   // On a full disk this fails, which only makes the next read as slow as this one.
   if (!checkpoint || store.now() - checkpoint.at > CHECKPOINT_AGE.stale)
     advanceCheckpoint(store, medicineId).catch(() => {});

@@ -36,13 +36,12 @@ export interface PlanOptions {
 }
 
 export async function loadOpenMeasurements(reader: Reader, personId: string, from: LocalDate, to: LocalDate) {
-  const reminders = await reader.list('measureReminder', { personId });
-  if (reminders.length === 0 || (await reader.get('person', personId))?.symptomsOnly) return [];
-  return openMeasurements(
-    reminders,
-    await reader.list('reading', { personId, range: { from: addDays(from, -1) } }),
-    { from, to },
-  );
+  const [reminders, person, readings] = await Promise.all([
+    reader.list('measureReminder', { personId }),
+    reader.get('person', personId),
+    reader.list('reading', { personId, range: { from: addDays(from, -1) } }),
+  ]);
+  return person?.symptomsOnly ? [] : openMeasurements(reminders, readings, { from, to });
 }
 
 async function dosePrompts(

@@ -1,9 +1,9 @@
 /** Reads go through an index and touch only the rows that they return, however long the diary is. */
-import type { Envelope } from '@asthma-diary/core/records/envelope';
+
 import type { DiaryRecord, Kind } from '@asthma-diary/core/records/registry';
 import { DAY, type DateRange, startOfDate } from '@asthma-diary/core/time/dates';
+import { batchReads, type ReadJson } from './batch';
 import type { Sql, SqlValue } from './database';
-import { selectEnvelopes } from './envelopes';
 
 export interface Selection {
   personId?: string;
@@ -24,10 +24,11 @@ export interface Reader {
   list<K extends Kind>(kind: K, selection?: Selection): Promise<DiaryRecord<K>[]>;
   /** Something that this device remembers about this diary. Notes are not synced. */
   note<T>(key: string): Promise<T | undefined>;
+  json: ReadJson;
 }
 
-const recordOf = <K extends Kind>({ kind, id, personId, body }: Envelope) =>
-  Object.assign(body as object, { kind, id, personId }) as DiaryRecord<K>;
+/** A row as its record's JSON. */
+const RECORD = `json_set(body, '$.kind', kind, '$.id', id, '$.personId', person_id)`;
 
 function conditionsOf(kind: Kind, { personId, parentId, range, due, where = {} }: Selection) {
   const conditions: [string, ...SqlValue[]][] = [['body IS NOT NULL AND kind = ?', kind]];
@@ -40,26 +41,26 @@ function conditionsOf(kind: Kind, { personId, parentId, range, due, where = {} }
   return conditions;
 }
 
-export const readerOn = (sql: Sql): Reader => ({
-  async get<K extends Kind>(kind: K, id: string) {
-    const [found] = await selectEnvelopes(sql, 'id = ? AND kind = ? AND body IS NOT NULL', [id, kind]);
-    return found && recordOf<K>(found);
-  },
+export function readerOn(sql: Sql): Reader {
+  const json = batchReads(sql);
+  return {
+    json,
+    get: (kind, id) =>
+      json(`SELECT ${RECORD} FROM records WHERE id = ? AND kind = ? AND body IS NOT NULL`, [id, kind]),
 
-  async list<K extends Kind>(kind: K, selection: Selection = {}) {
-    const conditions = conditionsOf(kind, selection);
-    // Asking for an order would lead SQLite to the index on time, and through all of a medicine's doses.
-    const order = selection.due ? '' : 'ORDER BY time DESC, rowid DESC';
-    const newestFirst = await selectEnvelopes(
-      sql,
-      `${conditions.map(([condition]) => condition).join(' AND ')} ${order} LIMIT ?`,
-      [...conditions.flatMap(([, ...params]) => params), selection.newest ?? -1],
-    );
-    return newestFirst.reverse().map((envelope) => recordOf<K>(envelope));
-  },
+    async list<K extends Kind>(kind: K, selection: Selection = {}) {
+      const conditions = conditionsOf(kind, selection);
+      // Asking for an order would lead SQLite to the index on time, and through all of a medicine's doses.
+      const order = selection.due ? '' : 'ORDER BY time DESC, rowid DESC';
+      const records = await json<DiaryRecord<K>[]>(
+        `SELECT '[' || group_concat(record, ',' ORDER BY time, position) || ']' FROM (
+           SELECT ${RECORD} AS record, time, rowid AS position FROM records
+           WHERE ${conditions.map(([condition]) => condition).join(' AND ')} ${order} LIMIT ?)`,
+        [...conditions.flatMap(([, ...params]) => params), selection.newest ?? -1],
+      );
+      return records ?? [];
+    },
 
-  async note<T>(key: string) {
-    const [row] = await sql<{ value: string }>('SELECT value FROM notes WHERE key = ?', [key]);
-    return row && (JSON.parse(row.value) as T);
-  },
-});
+    note: (key) => json('SELECT value FROM notes WHERE key = ?', [key]),
+  };
+}

@@ -1,8 +1,9 @@
 import type { Store } from '@asthma-diary/client/store/store';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { createContext, useContext } from 'react';
+import { useNavigation } from 'expo-router';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { queryClient } from '../shell/queryClient';
 import { DIARY_QUERIES } from './diaries';
 
 export interface Diary {
@@ -21,15 +22,26 @@ export function useDiary(): Diary {
 }
 
 /**
- * Reads from the open diary, and again after every write. A screen in the background reads only once it
- * is in front again, so saving costs the same however many are open. `key` names all that `load` uses.
+ * Reads from the open diary, and again after every write. `key` names all that `load` uses. A screen in the
+ * background reads only once it is in front again, so saving costs the same however many are open, unless
+ * it is to be `keptFresh`.
  */
-export function useDiaryQuery<Data>(key: unknown[], load: (diary: Diary) => Promise<Data>) {
+export function useDiaryQuery<Data>(
+  key: unknown[],
+  load: (diary: Diary) => Promise<Data>,
+  { keptFresh = false } = {},
+) {
   const diary = useDiary();
+  const navigation = useNavigation();
+  const queryKey = [DIARY_QUERIES, diary.personId, ...key];
+  const queryFn = () => load(diary);
+  // Not `useIsFocused`, which would draw the whole screen anew on leaving it and on coming back.
+  const catchUp = useEffectEvent(() => void queryClient.prefetchQuery({ queryKey, queryFn }));
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
   return useQuery({
-    queryKey: [DIARY_QUERIES, diary.personId, ...key],
-    queryFn: () => load(diary),
-    subscribed: useIsFocused(),
+    queryKey,
+    queryFn,
+    enabled: () => keptFresh || navigation.isFocused(),
     // While the key changes the old answer stays up, unless it was another person's.
     placeholderData: (previous, query) =>
       query?.queryKey[1] === diary.personId ? keepPreviousData(previous) : undefined,

@@ -5,6 +5,7 @@ import { Button, SideBySide } from '@/ui/Button';
 import { useToday } from '@/ui/clock';
 import { Loaded } from '@/ui/Loaded';
 import { Section } from '@/ui/layout';
+import { OnceShown } from '@/ui/OnceShown';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useWording } from '@/ui/wording';
@@ -21,7 +22,7 @@ import { YellowCard } from '../plan/YellowCard';
 import { PollenCard } from '../pollen/PollenCard';
 import { NoSymptomsButton } from '../symptoms/NoSymptomsButton';
 import { SyncLine } from '../sync/SyncStatus';
-import { DueForOther, NextUp } from './NextUp';
+import { DueForOther, NextUp, useDue } from './NextUp';
 import { ForEachOther, OthersDanger } from './Others';
 import { TodayCard } from './TodayCard';
 import { useTodaysDiary } from './useTodaysDiary';
@@ -62,10 +63,29 @@ function TodaysEntries({ today }: { today: Today }) {
   return today.entries.length > 0 ? <Section title={t('diary.todaysEntries')}>{rows}</Section> : rows;
 }
 
+// Made once, so that a new entry does not draw them again.
+const further = (
+  <>
+    <ForEachOther>
+      <DueForOther />
+    </ForEachOther>
+    <ReviewBestCard />
+    <PollenCard />
+  </>
+);
+const offers = (
+  <>
+    <AccountOffer occasional />
+    <StorageNotice dismissible />
+  </>
+);
+
 export function HomeScreen() {
   const { t, format } = useWording();
   const date = useToday();
   const query = useTodaysDiary();
+  // Asked for here, so that it is read beside today's entries and not after they are drawn.
+  const dueIsRead = !useDue().isPending;
   const { person } = useDiary();
   return (
     <Screen top title={t('common.today')} subtitle={format.date(date, 'long')} action={<EmergencyLink />}>
@@ -85,14 +105,11 @@ export function HomeScreen() {
             <Actions today={today} />
             {today.noticeFacts && <EarlyNoticeCard facts={today.noticeFacts} />}
             <NextUp />
-            <ForEachOther>
-              <DueForOther />
-            </ForEachOther>
-            <ReviewBestCard />
-            <PollenCard />
-            <TodaysEntries today={today} />
-            <AccountOffer occasional />
-            <StorageNotice dismissible />
+            <OnceShown after={dueIsRead}>
+              {further}
+              <TodaysEntries today={today} />
+              {offers}
+            </OnceShown>
           </>
         )}
       </Loaded>

@@ -1,5 +1,6 @@
 import { loadMedicines } from '@asthma-diary/client/medicines/loadMedicines';
 import { loadOpenMeasurements } from '@asthma-diary/client/reminders/loadPlan';
+import { together } from '@asthma-diary/client/store/batch';
 import { doseKeyOf, isAnswered, MISSED_AFTER } from '@asthma-diary/core/medicines/occurrences';
 import type { MedicineStatus } from '@asthma-diary/core/medicines/status';
 import type { OpenMeasurement } from '@asthma-diary/core/reminders/measurements';
@@ -8,7 +9,7 @@ import { momentAt } from '@asthma-diary/core/time/moment';
 import { describeMoment } from '@asthma-diary/core/time/relativeDay';
 import { router } from 'expo-router';
 import GitCompare from 'lucide-react-native/icons/git-compare';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '@/ui/Button';
 import { useNow, useToday } from '@/ui/clock';
 import { Loaded } from '@/ui/Loaded';
@@ -109,14 +110,15 @@ interface Due {
 }
 
 /** Read together, so that no row arrives late and moves a Taken button under the thumb. */
-function useDue() {
+export function useDue() {
   const today = useToday();
   return useDiaryQuery(
     ['next-up', useNow()],
-    async ({ store, personId }): Promise<Due> => ({
-      medicines: await loadMedicines(store, personId),
-      measurements: await loadOpenMeasurements(store, personId, today, addDays(today, 7)),
-    }),
+    ({ store, personId }): Promise<Due> =>
+      together({
+        medicines: loadMedicines(store, personId),
+        measurements: loadOpenMeasurements(store, personId, today, addDays(today, 7)),
+      }),
   );
 }
 
@@ -162,7 +164,7 @@ function Lines(due: Due) {
 }
 
 /** Home's part about medicines and reminders: what needs attention, then what is due. */
-export function NextUp() {
+export const NextUp = memo(function NextUp() {
   const { t } = useWording();
   const query = useDue();
   return (
@@ -195,4 +197,4 @@ export function NextUp() {
       )}
     </Loaded>
   );
-}
+});

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
 import { ConfirmHost } from '@/ui/confirm';
 import { startUp } from '../diary/diaries';
 import { ReminderService } from '../reminders/ReminderService';
@@ -8,8 +7,10 @@ import { ShownReminders } from '../reminders/ShownReminders';
 import { Appearance } from './Appearance';
 import { queryClient } from './queryClient';
 
+// Before the first render, so that the database opens on its own thread meanwhile.
+void startUp();
+
 export function RootLayout() {
-  useEffect(() => void startUp(), []);
   return (
     <QueryClientProvider client={queryClient}>
       <Appearance>
