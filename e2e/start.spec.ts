@@ -93,27 +93,29 @@ test('a database that cannot be read shows an error, never an empty diary', asyn
 });
 
 test.describe(() => {
-test.use({ serviceWorkers: 'block' });
+  test.use({ serviceWorkers: 'block' });
 
-test('a start waits for files that the page before still holds', async ({ page, context }) => {
-  await startDiary(page);
-  await page.goto('/icon.svg');
-  await context.route('/holder.js', (route) =>
-    route.fulfill({
-      contentType: 'text/javascript',
-      body: `(async () => {
+  test('a start waits for files that the page before still holds', async ({ page, context }) => {
+    await startDiary(page);
+    await page.goto('/icon.svg');
+    await context.route('/holder.js', (route) =>
+      route.fulfill({
+        contentType: 'text/javascript',
+        body: `(async () => {
         const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
         const file = (await folder.values().next()).value;
         while (!(self.held = await file.createSyncAccessHandle().catch(() => {})));
         postMessage('held');
       })()`,
-    }),
-  );
-  await page.evaluate(`new Promise((held) => ((window.holder = new Worker('/holder.js')).onmessage = () => held()))`);
-  const next = await context.newPage();
-  await next.goto('/');
-  await next.waitForEvent('load');
-  await page.close();
-  await expect(button(next, 'Add reading')).toBeVisible();
-});
+      }),
+    );
+    await page.evaluate(
+      `new Promise((held) => ((window.holder = new Worker('/holder.js')).onmessage = () => held()))`,
+    );
+    const next = await context.newPage();
+    await next.goto('/');
+    await next.waitForEvent('load');
+    await page.close();
+    await expect(button(next, 'Add reading')).toBeVisible();
+  });
 });

@@ -3,7 +3,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
-import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { type FieldValues, FormProvider, type Path, type UseFormReturn } from 'react-hook-form';
 import { Button, type ButtonLook } from '../Button';
 import { confirm } from '../confirm';
@@ -79,11 +79,11 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
   const { t } = useWording();
   const owner = useOwner();
   const confirmDeletion = useConfirmDeletion();
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, errors } = form.formState;
   const saving = useRef(false);
   // Leaving waits for the render that lifts the question, or the navigator would still refuse.
   const [exit, setExit] = useState<() => void>();
-  const leave = (go: () => void) => setExit(() => go);
+  const leave = useCallback((go: () => void) => setExit(() => go), []);
   useDiscardQuestion(isDirty && !disposable && !exit);
   useEffect(() => exit?.(), [exit]);
 
@@ -99,6 +99,13 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
       form.setError(place, { message: error instanceof Refusal ? error.message : t('common.notSaved') });
     }
   });
+
+  // A value that never changes, so that saving does not draw every field again.
+  const latestSubmit = useRef(submit);
+  useEffect(() => {
+    latestSubmit.current = submit;
+  });
+  const submitFromField = useCallback(() => void latestSubmit.current(), []);
 
   const remove = useAction(async () => {
     if (!deletion || !(await confirmDeletion(deletion.title, deletion.body))) return;
@@ -116,14 +123,13 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
             look={saveLook}
             label={saveLabel ?? (owner ? t('family.saveFor', { name: owner.name }) : t('common.save'))}
             onPress={submit}
-            busy={isSubmitting}
           />
           {footer}
         </>
       }
     >
       <FormProvider {...form}>
-        <SubmitContext value={submit}>
+        <SubmitContext value={submitFromField}>
           <LeaveContext value={leave}>
             <Column gap="l">{children}</Column>
           </LeaveContext>
