@@ -41,6 +41,7 @@ function checkBytecode() {
     const bundle = readFileSync(join(folder, fileMetadata[platform].bundle));
     assert.equal(bundle.toString('hex', 0, 8), HERMES_MAGIC, `the ${platform} bundle is not Hermes bytecode`);
     assert(bundle.includes('vitalograph-4000'), `the ${platform} bundle lacks the drivers`);
+    assert(!bundle.includes('sandbox-store-purchase'), `the ${platform} bundle holds the sandbox store`);
     assert(!bundle.includes('Sim Spirometer'), `the ${platform} bundle holds the simulated devices`);
   }
   rmSync(folder, { recursive: true });
@@ -86,6 +87,14 @@ function checkIos() {
   assert.deepEqual(
     texts.filter((key) => !IOS_DEVELOPMENT_ONLY.includes(key)).sort(),
     [...IOS_USAGE_TEXTS].sort(),
+  );
+  for (const language of ['en', 'de']) {
+    const translated = readFileSync(join(target, `Supporting/${language}.lproj/InfoPlist.strings`), 'utf8');
+    assert.deepEqual(translated.match(/NS\w+UsageDescription/g)?.sort(), [...IOS_USAGE_TEXTS].sort());
+  }
+  assert.match(
+    readFileSync(join(target, 'PrivacyInfo.xcprivacy'), 'utf8'),
+    /NSPrivacyCollectedDataTypeHealth/,
   );
   assert.match(readFileSync(join(target, 'AppDelegate.swift'), 'utf8'), /isExcludedFromBackup = true/);
   assert.match(readFileSync(join(ios, 'Podfile.properties.json'), 'utf8'), /useSQLCipher": "true"/);

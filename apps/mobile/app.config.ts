@@ -1,7 +1,34 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../../package.json';
+import { ios as texts } from './locales/en.json';
 
-const CAMERA = 'To scan a medicine pack, and to photograph a medicine or a document for your diary.';
+const ACCENT = '#0B5FA5';
+
+/** What reaches the server once there is an account. The device id is the push token. */
+const COLLECTED = [
+  'Health',
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'DeviceID',
+  'CoarseLocation',
+  'PhotosorVideos',
+  'OtherUserContent',
+  'PurchaseHistory',
+];
+
+/** As the libraries' own manifests give them. Apple does not always read those of static pods. */
+const API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '3B52.1', '0A2A.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+// Otherwise the released app would look for its server on the phone itself.
+const isRelease = (process.env.EAS_BUILD_PROFILE ?? 'development') !== 'development';
+if (isRelease && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://'))
+  throw new Error('Set EXPO_PUBLIC_SERVER_URL to the https:// address of the server.');
 
 const config: ExpoConfig = {
   name: 'Asthma Diary',
@@ -9,13 +36,33 @@ const config: ExpoConfig = {
   scheme: 'asthma-diary',
   version,
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', de: './locales/de.json' },
   ios: {
     bundleIdentifier: 'org.asthmadiary.app',
     supportsTablet: true,
     infoPlist: { NSLocationDefaultAccuracyReduced: true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([api, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: 'org.asthmadiary.app',
+    adaptiveIcon: {
+      foregroundImage: './assets/foreground.png',
+      monochromeImage: './assets/foreground.png',
+      backgroundColor: ACCENT,
+    },
     allowBackup: false,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template and libraries ask for these; the app uses none. `npm run check:native` holds the list.
@@ -35,11 +82,20 @@ const config: ExpoConfig = {
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification.png', color: ACCENT }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: '#F3F6F8',
+        dark: { image: './assets/splash.png', backgroundColor: '#0D151B' },
+      },
+    ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your rough location is used to show the pollen near you.',
+        locationWhenInUsePermission: texts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -48,19 +104,26 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: CAMERA,
-        photosPermission: 'To add a photo of a document or a medicine to your diary.',
+        cameraPermission: texts.NSCameraUsageDescription,
+        photosPermission: texts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
-    ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: texts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     'expo-iap',
     [
       'react-native-ble-plx',
       // Up to Android 11 a scan needs fine location, which this plugin declares for those versions alone.
       {
         neverForLocation: true,
-        bluetoothAlwaysPermission: 'To take readings from your meter, scale or oximeter.',
+        bluetoothAlwaysPermission: texts.NSBluetoothAlwaysUsageDescription,
       },
     ],
     './plugins/withoutIosBackup',
