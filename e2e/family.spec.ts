@@ -96,13 +96,14 @@ test('another’s dose shows on Home and rings, and a form that is open stays wi
   await field(page, 'Name').fill('Budesonide');
   await tap(page, 'Save for Mia');
   await openTab(page, 'Home');
+  // This shows once the reminders are planned.
+  await expect(text(page, /^(Reminders need your permission|Notifications are off)$/)).toBeVisible();
   await choose(page, 'Kim');
   await expect(text(page, 'Due for Mia')).toBeVisible();
   await expect(button(page, /^Taken: Mia, Budesonide.*08:00/)).toBeVisible();
 
   await tap(page, 'Add reading');
   await page.getByRole('textbox').first().fill('444');
-  await page.clock.runFor(1000);
   await page.clock.fastForward('10:00');
   await expect(page.getByRole('alert')).toContainText('Mia: Your 08:00 dose');
   await page.getByRole('alert').getByRole('button', { name: 'Taken' }).click();

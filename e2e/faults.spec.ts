@@ -33,7 +33,7 @@ test('a crash at any step of a save leaves every earlier entry, and the new one 
       };
     }, last);
     await tap(page, 'Save');
-    await page.waitForFunction('window.stopped');
+    await page.waitForFunction(() => window.stopped);
     const crashed = page.waitForEvent('crash');
     (await context.newCDPSession(page)).send('Page.crash').catch(() => {});
     await crashed;

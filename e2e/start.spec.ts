@@ -95,8 +95,9 @@ test('a database that cannot be read shows an error, never an empty diary', asyn
 test.describe(() => {
   test.use({ serviceWorkers: 'block' });
 
-  test('a start waits for files that the page before still holds', async ({ page, context }) => {
+  test('a start waits for files that the page before still holds', async ({ page, context, guard }) => {
     await startDiary(page);
+    guard.allow(/404/);
     await page.goto('/icon.svg');
     await context.route('/holder.js', (route) =>
       route.fulfill({

@@ -1,5 +1,5 @@
 import type { ZoneScale } from '@asthma-diary/core/readings/zones';
-import { type DimensionValue, View } from 'react-native';
+import { type DimensionValue, useWindowDimensions, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { Text } from '@/ui/Text';
 import { themedStyles, useTheme } from '@/ui/theme';
@@ -20,6 +20,7 @@ export function ZoneGauge({ value, scale }: { value: number; scale: ZoneScale })
       {room >= 10 * textScale && text}
     </Text>
   );
+  const hasRoomForWord = (useWindowDimensions().width * widths.green) / 100 >= 72 * textScale;
   const best = format.value('pef', scale.best);
 
   return (
@@ -42,7 +43,7 @@ export function ZoneGauge({ value, scale }: { value: number; scale: ZoneScale })
       <View style={styles.line}>
         {label(format.value('pef', Math.ceil(scale.yellowFrom)), widths.red)}
         {label(format.value('pef', Math.ceil(scale.greenFrom)), widths.yellow)}
-        {label(widths.green >= 20 * textScale ? t('readings.best', { value: best }) : best, widths.green)}
+        {label(hasRoomForWord ? t('readings.best', { value: best }) : best, widths.green)}
       </View>
     </View>
   );
