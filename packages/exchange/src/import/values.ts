@@ -46,8 +46,17 @@ export function unitNamed(quantity: Quantity, text: string): string | undefined 
 }
 
 /** What people put in a cell that has no value. None of them is 0. */
-export const isBlank = (text: string): boolean =>
+const isBlank = (text: string): boolean =>
   /^([-–—_/?.]*|#?n\.?\/?[av]\.?|k\.? ?a\.?|nan|null|nil)$/i.test(text);
+
+/** Only a note is longer. The cut keeps the patterns here quick, and its mark keeps the rest from passing for a value. */
+const MAX_CELL_LENGTH = 150;
+
+/** Empty for a blank cell. */
+export function contentOfCell(cell = ''): string {
+  if (cell.length > MAX_CELL_LENGTH) return `${cell.slice(0, MAX_CELL_LENGTH)}…`;
+  return cell && isBlank(cell) ? '' : cell;
+}
 
 /** Writes out "4.2E+02" and "7.0", and the full-width digits of Asian keyboards. Other text stays as it is. */
 export function plainNumber(text: string): string {

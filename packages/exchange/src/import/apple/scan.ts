@@ -43,10 +43,10 @@ function endOfTag(bytes: Uint8Array, start: number): number | undefined {
 }
 
 /** The attributes of the record whose tag holds `at`. Null if it is in none, as in a workout's statistics. */
-function recordAround(bytes: Uint8Array, at: number): Attributes | null {
+function recordAround(bytes: Uint8Array, at: number, previous: number): Attributes | null {
   let start = at;
   while (bytes[start] !== RECORD[0] || !standsAt(bytes, start, RECORD))
-    if (--start < Math.max(0, at - MAX_TAG_BYTES)) return null;
+    if (--start < Math.max(0, previous, at - MAX_TAG_BYTES)) return null;
   const end = endOfTag(bytes, start);
   if (end !== undefined && end <= at) return null;
   let found: Attributes = {};
@@ -66,6 +66,8 @@ export async function scanRecords(
   let window = new Uint8Array(0);
   let length = 0;
   let at = 0;
+  /** Where the last wanted type stood. The next record begins after it. */
+  let previous = 0;
   let isChecked = false;
 
   function search(upTo: number): void {
@@ -79,7 +81,8 @@ export async function scanRecords(
       const name = from + PREFIX.length;
       if (byte === PREFIX[last] && initials.has(bytes[name]) && standsAt(bytes, from, PREFIX)) {
         const type = wanted.find(({ word }) => standsAt(bytes, name, word))?.type;
-        const attributes = type && recordAround(bytes, from);
+        const attributes = type && recordAround(bytes, from, previous);
+        if (type) previous = from;
         if (attributes) take(type, attributes);
       }
       from += shifts[byte] ?? 1;
@@ -102,6 +105,7 @@ export async function scanRecords(
     window.copyWithin(0, done, length);
     length -= done;
     at -= done;
+    previous -= done;
   });
   search(length);
   return strFromU8(window.subarray(Math.max(0, length - 1024), length), true).includes('</HealthData');

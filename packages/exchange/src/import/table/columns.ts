@@ -3,7 +3,7 @@ import { measures } from '@asthma-diary/core/readings/measures';
 import { parseDecimal } from '@asthma-diary/core/readings/typedValue';
 import { median } from 'd3-array';
 import { readDate, readTime } from '../times';
-import { isBlank, isQuantity, plainNumber, splitNumber, unitsOf } from '../values';
+import { contentOfCell, isQuantity, plainNumber, splitNumber, unitsOf } from '../values';
 import { type Meaning, meaningOf, plainWords, relieverNamed } from './headings';
 import type { Table } from './sheet';
 
@@ -21,7 +21,7 @@ const letterOf = (index: number): string =>
   (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 
 function samplesOf({ rows }: Table, index: number): string[] {
-  const filled = rows.map(({ cells }) => cells[index] ?? '').filter((cell) => cell && !isBlank(cell));
+  const filled = rows.map(({ cells }) => contentOfCell(cells[index])).filter(Boolean);
   const step = Math.ceil(filled.length / SAMPLES);
   return filled.filter((_, row) => row % step === 0);
 }

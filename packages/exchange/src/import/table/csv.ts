@@ -9,6 +9,8 @@ import { readDate } from '../times';
 import { HEADER_ROWS, headerScore, type Sheet, tidyCell } from './sheet';
 
 const DELIMITERS = [';', '\t', ',', '|'];
+/** A spreadsheet may save all of its rows, empty as they are. */
+const SPREADSHEET_ROWS = 2 ** 20 + 1;
 
 /** Excel writes UTF-8, UTF-16 with a mark, or, as its plain "CSV", Windows-1252. */
 function decode(bytes: Uint8Array): string {
@@ -49,7 +51,7 @@ export function readCsv(bytes: Uint8Array): Sheet {
         throw new Refusal({ cause: 'openQuote', row: count });
       const width = data.findLastIndex((cell) => cell.trim() !== '') + 1;
       if (width > limits.columns) throw new Refusal({ cause: 'tooManyColumns', max: limits.columns });
-      if (width === 0) return;
+      if (width === 0 && count <= SPREADSHEET_ROWS) return;
       if (count > limits.entries) throw new Refusal({ cause: 'tooManyRows', max: limits.entries });
       while (rows.length < count - 1) rows.push([]);
       rows.push(data.slice(0, limits.columns).map(tidyCell));

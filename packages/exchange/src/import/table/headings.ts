@@ -30,10 +30,12 @@ export interface Meaning {
   reliever?: 'before' | 'after';
 }
 
+const MAX_HEADING_LENGTH = 200;
+
 /** Lower case, with words apart and umlauts spelled out. */
 export const plainWords = (text: string): string =>
   text
-    .slice(0, 200)
+    .slice(0, MAX_HEADING_LENGTH)
     .normalize('NFKC')
     .replace(/([a-z]{3})([A-Z])/g, '$1 $2')
     .toLowerCase()
@@ -98,7 +100,10 @@ export function relieverNamed(text: string): Meaning['reliever'] {
 }
 
 function unitIn(quantity: Quantity, heading: string): string | undefined {
-  const words = heading.toLowerCase().replace(/\b(m?l)[ _]*(?:\/|_|per|pro)[ _]*(min|s)/, '$1/$2');
+  const words = heading
+    .slice(0, MAX_HEADING_LENGTH)
+    .toLowerCase()
+    .replace(/\b(m?l)[ _]*(?:\/|_|per|pro)[ _]*(min|s)/, '$1/$2');
   return words
     .split(/[^a-z/%]+/)
     .map((word) => unitNamed(quantity, word))

@@ -42,7 +42,7 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
 
   /** In our own CSV, a note such as "?" was typed as one. */
   function noteOf({ cells }: Row): string {
-    const notes = noteColumns.map((column) => (isOurOwn ? cells[column.index] : cellIn(cells, column)));
+    const notes = noteColumns.map((column) => (isOurOwn || cellIn(cells, column)) && cells[column.index]);
     return textFromCell(notes.filter(Boolean).join('\n'));
   }
 

@@ -14,7 +14,7 @@ import {
   type TimeOfDay,
   type WrittenDate,
 } from '../times';
-import { isBlank, plainNumber } from '../values';
+import { contentOfCell, plainNumber } from '../values';
 import type { Column } from './columns';
 import type { Role } from './headings';
 import type { Table } from './sheet';
@@ -28,10 +28,8 @@ export interface Row {
   written?: WrittenDate;
 }
 
-export function cellIn(cells: string[], column?: Column): string {
-  const cell = (column && cells[column.index]) ?? '';
-  return cell && isBlank(cell) ? '' : cell;
-}
+export const cellIn = (cells: string[], column?: Column): string =>
+  column ? contentOfCell(cells[column.index]) : '';
 
 function dateFromParts(text: Row['text']): string {
   const [year = '', month = '', day = ''] = [text('year'), text('month'), text('day')].map(plainNumber);

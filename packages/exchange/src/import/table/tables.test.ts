@@ -191,6 +191,17 @@ test.each([
   ['tooManyRows', `Date,PEF\n${`${DAY},400\n`.repeat(limits.entries)}`],
 ])('refusal %#: %s', async (cause, file) => expect(await causeOf(read(file))).toBe(cause));
 
+test('a cell of a million characters holds nothing up, and a long note is cut with a word', async () => {
+  const long = (text: string) => `${text.repeat(1e6)}x`;
+  const preview = await read(
+    `Date,Time,PEF,Note\n${DAY},7${long(' ')},400\n${DAY},,${long('1')}\n${DAY},,400,${long('1')}`,
+  );
+  expect([skipsOf(preview), preview.entries[0].note.length]).toEqual([
+    ['2 badTime', '3 notANumber', '4 noteCut'],
+    2000,
+  ]);
+});
+
 test('a table past the limit is refused by its size', async () => {
   const source = { ...sourceOf(strToU8('Date,PEF')), size: limits.tableBytes + 1 };
   expect(await causeOf(openImport(source, context))).toBe('tooLarge');
