@@ -7,15 +7,19 @@ import { useWording } from '@/ui/wording';
 
 const SHOWN = { first: 4, more: 50 };
 
+/** The others can run to thousands, and nothing in the file can be mended for them. */
+const needsALook = ({ reason }: Skip) => reason !== 'duplicate' && reason !== 'medicine';
+
 export function SkippedRows({ skipped }: { skipped: Skip[] }) {
   const wording = useWording();
   const { t } = wording;
   const [count, setCount] = useState(SHOWN.first);
+  const ordered = [...skipped.filter(needsALook), ...skipped.filter((skip) => !needsALook(skip))];
   if (skipped.length === 0) return null;
   return (
     <Section title={t('exchange.import.skipped', { number: skipped.length })}>
       <RowGroup>
-        {[...skipped.slice(0, count).entries()].map(([position, skip]) => (
+        {[...ordered.slice(0, count).entries()].map(([position, skip]) => (
           <Row
             key={position}
             title={describePlace(skip.place, wording)}
