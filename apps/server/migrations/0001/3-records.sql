@@ -1,5 +1,6 @@
 -- Generated from the record registry by "npm run generate". Do not edit.
 -- "extra" holds, as JSON, the fields that no column can: a newer app's, and text with a NUL or half an emoji.
+-- Rows of up to a page stay uncompressed: packing a curve costs more than all else that is done with it.
 
 CREATE TABLE person_records (
   user_id uuid NOT NULL,
@@ -13,13 +14,13 @@ CREATE TABLE person_records (
   "added_at" bigint,
   "symptoms_only" boolean,
   "best_reviewed_at" bigint,
-  "pollen_place" jsonb,
-  "allergens" jsonb,
+  "pollen_place" json,
+  "allergens" json,
   "pollen_alerts" boolean,
   "questions" text,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON person_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('person_records');
 
@@ -35,7 +36,7 @@ CREATE TABLE personal_best_records (
   "value" double precision,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON personal_best_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('personal_best_records');
 
@@ -52,7 +53,7 @@ CREATE TABLE zone_limits_records (
   "yellow" bigint,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON zone_limits_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('zone_limits_records');
 
@@ -68,13 +69,13 @@ CREATE TABLE reading_records (
   "note" text,
   "type" text,
   "value" double precision,
-  "blows" jsonb,
+  "blows" json,
   "reliever" text,
   "source" text,
   "device_name" text,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON reading_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('reading_records');
 
@@ -86,10 +87,10 @@ CREATE TABLE curve_records (
   version text COLLATE "C" NOT NULL,
   "reading_id" uuid,
   "interval" double precision,
-  "samples" jsonb,
+  "samples" json,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON curve_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('curve_records');
 
@@ -107,7 +108,7 @@ CREATE TABLE low_reading_records (
   "value" double precision,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON low_reading_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('low_reading_records');
 
@@ -127,10 +128,10 @@ CREATE TABLE symptoms_records (
   "night_waking" double precision,
   "activity_limited" boolean,
   "too_breathless" boolean,
-  "triggers" jsonb,
+  "triggers" json,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON symptoms_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('symptoms_records');
 
@@ -148,7 +149,7 @@ CREATE TABLE attack_records (
   "days" bigint,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON attack_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('attack_records');
 
@@ -164,11 +165,11 @@ CREATE TABLE action_plan_records (
   "green" text,
   "yellow" text,
   "red" text,
-  "contacts" jsonb,
-  "replaces" jsonb,
+  "contacts" json,
+  "replaces" json,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON action_plan_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('action_plan_records');
 
@@ -182,12 +183,12 @@ CREATE TABLE medicine_records (
   "strength" text,
   "substance" text,
   "form" text,
-  "codes" jsonb,
+  "codes" json,
   "low_stock_days" bigint,
   "low_stock_units" bigint,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON medicine_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('medicine_records');
 
@@ -201,19 +202,19 @@ CREATE TABLE schedule_records (
   "offset" bigint,
   "precision" text,
   "medicine_id" uuid,
-  "slots" jsonb,
-  "weekdays" jsonb,
+  "slots" json,
+  "weekdays" json,
   "every_days" bigint,
   "start" text,
   "end" text,
-  "steps" jsonb,
+  "steps" json,
   "as_needed" double precision,
   "reliever" boolean,
   "stopped" boolean,
-  "replaces" jsonb,
+  "replaces" json,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON schedule_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('schedule_records');
 
@@ -233,7 +234,7 @@ CREATE TABLE stock_change_records (
   "expiry" text,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON stock_change_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('stock_change_records');
 
@@ -247,7 +248,7 @@ CREATE TABLE medicine_reminder_records (
   "enabled" boolean,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON medicine_reminder_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('medicine_reminder_records');
 
@@ -266,7 +267,7 @@ CREATE TABLE medicine_photo_records (
   "sha256" text,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON medicine_photo_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('medicine_photo_records');
 
@@ -278,12 +279,12 @@ CREATE TABLE measure_reminder_records (
   version text COLLATE "C" NOT NULL,
   "reading_type" text,
   "time" text,
-  "days" jsonb,
+  "days" json,
   "enabled" boolean,
   "since" bigint,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON measure_reminder_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('measure_reminder_records');
 
@@ -306,7 +307,7 @@ CREATE TABLE dose_records (
   "slot_id" uuid,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON dose_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('dose_records');
 
@@ -324,7 +325,7 @@ CREATE TABLE pollen_day_records (
   "weed" bigint,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON pollen_day_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('pollen_day_records');
 
@@ -344,9 +345,161 @@ CREATE TABLE document_records (
   "sha256" text,
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON document_records (user_id, position) WHERE position > 0;
 CALL own_rows_only('document_records');
+
+-- For records that are all new. Returns the new head, or null and stores nothing if one of them is not.
+CREATE FUNCTION insert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$
+DECLARE added bigint;
+BEGIN
+  IF upserts ? 'person' THEN
+    INSERT INTO person_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."added_at", (r)."symptoms_only", (r)."best_reviewed_at", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM (
+        SELECT literal::person_records, n
+        FROM string_to_table(upserts ->> 'person', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'personalBest' THEN
+    INSERT INTO personal_best_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."value", (r).extra FROM (
+        SELECT literal::personal_best_records, n
+        FROM string_to_table(upserts ->> 'personalBest', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'zoneLimits' THEN
+    INSERT INTO zone_limits_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r).extra FROM (
+        SELECT literal::zone_limits_records, n
+        FROM string_to_table(upserts ->> 'zoneLimits', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'reading' THEN
+    INSERT INTO reading_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r)."device_name", (r).extra FROM (
+        SELECT literal::reading_records, n
+        FROM string_to_table(upserts ->> 'reading', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'curve' THEN
+    INSERT INTO curve_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."reading_id", (r)."interval", (r)."samples", (r).extra FROM (
+        SELECT literal::curve_records, n
+        FROM string_to_table(upserts ->> 'curve', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'lowReading' THEN
+    INSERT INTO low_reading_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r).extra FROM (
+        SELECT literal::low_reading_records, n
+        FROM string_to_table(upserts ->> 'lowReading', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'symptoms' THEN
+    INSERT INTO symptoms_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."cough", (r)."wheeze", (r)."breathless", (r)."night_waking", (r)."activity_limited", (r)."too_breathless", (r)."triggers", (r).extra FROM (
+        SELECT literal::symptoms_records, n
+        FROM string_to_table(upserts ->> 'symptoms', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'attack' THEN
+    INSERT INTO attack_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."days", (r).extra FROM (
+        SELECT literal::attack_records, n
+        FROM string_to_table(upserts ->> 'attack', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'actionPlan' THEN
+    INSERT INTO action_plan_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r)."red", (r)."contacts", (r)."replaces", (r).extra FROM (
+        SELECT literal::action_plan_records, n
+        FROM string_to_table(upserts ->> 'actionPlan', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'medicine' THEN
+    INSERT INTO medicine_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."name", (r)."strength", (r)."substance", (r)."form", (r)."codes", (r)."low_stock_days", (r)."low_stock_units", (r).extra FROM (
+        SELECT literal::medicine_records, n
+        FROM string_to_table(upserts ->> 'medicine', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'schedule' THEN
+    INSERT INTO schedule_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."slots", (r)."weekdays", (r)."every_days", (r)."start", (r)."end", (r)."steps", (r)."as_needed", (r)."reliever", (r)."stopped", (r)."replaces", (r).extra FROM (
+        SELECT literal::schedule_records, n
+        FROM string_to_table(upserts ->> 'schedule', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'stockChange' THEN
+    INSERT INTO stock_change_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."change", (r)."units", (r)."expiry", (r).extra FROM (
+        SELECT literal::stock_change_records, n
+        FROM string_to_table(upserts ->> 'stockChange', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'medicineReminder' THEN
+    INSERT INTO medicine_reminder_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."medicine_id", (r)."enabled", (r).extra FROM (
+        SELECT literal::medicine_reminder_records, n
+        FROM string_to_table(upserts ->> 'medicineReminder', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'medicinePhoto' THEN
+    INSERT INTO medicine_photo_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM (
+        SELECT literal::medicine_photo_records, n
+        FROM string_to_table(upserts ->> 'medicinePhoto', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'measureReminder' THEN
+    INSERT INTO measure_reminder_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."reading_type", (r)."time", (r)."days", (r)."enabled", (r)."since", (r).extra FROM (
+        SELECT literal::measure_reminder_records, n
+        FROM string_to_table(upserts ->> 'measureReminder', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'dose' THEN
+    INSERT INTO dose_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r)."due_date", (r)."due_time", (r)."slot_id", (r).extra FROM (
+        SELECT literal::dose_records, n
+        FROM string_to_table(upserts ->> 'dose', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'pollenDay' THEN
+    INSERT INTO pollen_day_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."source", (r)."tree", (r)."grass", (r)."weed", (r).extra FROM (
+        SELECT literal::pollen_day_records, n
+        FROM string_to_table(upserts ->> 'pollenDay', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  IF upserts ? 'document' THEN
+    INSERT INTO document_records SELECT me, (r).id, head + n, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."category", (r)."title", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM (
+        SELECT literal::document_records, n
+        FROM string_to_table(upserts ->> 'document', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n);
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;
+  RETURN head;
+EXCEPTION WHEN unique_violation THEN RETURN NULL;
+END $$;
 
 -- Keeps the greater version of each record, and returns the new head.
 CREATE FUNCTION upsert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$
@@ -356,7 +509,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM person_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::person_records, n
-        FROM jsonb_array_elements_text(upserts -> 'person') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'person', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO person_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."birth_date", (r)."height_cm", (r)."added_at", (r)."symptoms_only", (r)."best_reviewed_at", (r)."pollen_place", (r)."allergens", (r)."pollen_alerts", (r)."questions", (r).extra FROM pushed WHERE held IS NULL
@@ -370,7 +523,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM personal_best_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::personal_best_records, n
-        FROM jsonb_array_elements_text(upserts -> 'personalBest') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'personalBest', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO personal_best_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."value", (r).extra FROM pushed WHERE held IS NULL
@@ -384,7 +537,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM zone_limits_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::zone_limits_records, n
-        FROM jsonb_array_elements_text(upserts -> 'zoneLimits') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'zoneLimits', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO zone_limits_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r).extra FROM pushed WHERE held IS NULL
@@ -398,7 +551,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM reading_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::reading_records, n
-        FROM jsonb_array_elements_text(upserts -> 'reading') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'reading', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r)."blows", (r)."reliever", (r)."source", (r)."device_name", (r).extra FROM pushed WHERE held IS NULL
@@ -412,7 +565,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM curve_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::curve_records, n
-        FROM jsonb_array_elements_text(upserts -> 'curve') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'curve', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO curve_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."reading_id", (r)."interval", (r)."samples", (r).extra FROM pushed WHERE held IS NULL
@@ -426,7 +579,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM low_reading_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::low_reading_records, n
-        FROM jsonb_array_elements_text(upserts -> 'lowReading') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'lowReading', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO low_reading_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."value", (r).extra FROM pushed WHERE held IS NULL
@@ -440,7 +593,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM symptoms_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::symptoms_records, n
-        FROM jsonb_array_elements_text(upserts -> 'symptoms') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'symptoms', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO symptoms_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."cough", (r)."wheeze", (r)."breathless", (r)."night_waking", (r)."activity_limited", (r)."too_breathless", (r)."triggers", (r).extra FROM pushed WHERE held IS NULL
@@ -454,7 +607,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM attack_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::attack_records, n
-        FROM jsonb_array_elements_text(upserts -> 'attack') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'attack', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO attack_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."type", (r)."days", (r).extra FROM pushed WHERE held IS NULL
@@ -468,7 +621,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM action_plan_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::action_plan_records, n
-        FROM jsonb_array_elements_text(upserts -> 'actionPlan') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'actionPlan', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO action_plan_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."green", (r)."yellow", (r)."red", (r)."contacts", (r)."replaces", (r).extra FROM pushed WHERE held IS NULL
@@ -482,7 +635,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM medicine_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::medicine_records, n
-        FROM jsonb_array_elements_text(upserts -> 'medicine') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'medicine', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO medicine_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."name", (r)."strength", (r)."substance", (r)."form", (r)."codes", (r)."low_stock_days", (r)."low_stock_units", (r).extra FROM pushed WHERE held IS NULL
@@ -496,7 +649,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM schedule_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::schedule_records, n
-        FROM jsonb_array_elements_text(upserts -> 'schedule') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'schedule', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO schedule_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."slots", (r)."weekdays", (r)."every_days", (r)."start", (r)."end", (r)."steps", (r)."as_needed", (r)."reliever", (r)."stopped", (r)."replaces", (r).extra FROM pushed WHERE held IS NULL
@@ -510,7 +663,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM stock_change_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::stock_change_records, n
-        FROM jsonb_array_elements_text(upserts -> 'stockChange') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'stockChange', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO stock_change_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."change", (r)."units", (r)."expiry", (r).extra FROM pushed WHERE held IS NULL
@@ -524,7 +677,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM medicine_reminder_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::medicine_reminder_records, n
-        FROM jsonb_array_elements_text(upserts -> 'medicineReminder') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'medicineReminder', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO medicine_reminder_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."medicine_id", (r)."enabled", (r).extra FROM pushed WHERE held IS NULL
@@ -538,7 +691,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM medicine_photo_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::medicine_photo_records, n
-        FROM jsonb_array_elements_text(upserts -> 'medicinePhoto') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'medicinePhoto', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO medicine_photo_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."medicine_id", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM pushed WHERE held IS NULL
@@ -552,7 +705,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM measure_reminder_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::measure_reminder_records, n
-        FROM jsonb_array_elements_text(upserts -> 'measureReminder') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'measureReminder', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO measure_reminder_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."reading_type", (r)."time", (r)."days", (r)."enabled", (r)."since", (r).extra FROM pushed WHERE held IS NULL
@@ -566,7 +719,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM dose_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::dose_records, n
-        FROM jsonb_array_elements_text(upserts -> 'dose') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'dose', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO dose_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."note", (r)."medicine_id", (r)."purpose", (r)."status", (r)."amount", (r)."due_date", (r)."due_time", (r)."slot_id", (r).extra FROM pushed WHERE held IS NULL
@@ -580,7 +733,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM pollen_day_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::pollen_day_records, n
-        FROM jsonb_array_elements_text(upserts -> 'pollenDay') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'pollenDay', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO pollen_day_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."source", (r)."tree", (r)."grass", (r)."weed", (r).extra FROM pushed WHERE held IS NULL
@@ -594,7 +747,7 @@ BEGIN
       SELECT r, head + n AS position, (SELECT version FROM document_records WHERE (user_id, id) = (me, (r).id)) AS held
       FROM (
         SELECT literal::document_records, n
-        FROM jsonb_array_elements_text(upserts -> 'document') WITH ORDINALITY AS literals(literal, n) OFFSET 0
+        FROM string_to_table(upserts ->> 'document', chr(30)) WITH ORDINALITY AS literals(literal, n) OFFSET 0
       ) AS parsed(r, n)
     ), added AS (
       INSERT INTO document_records SELECT me, (r).id, position, (r).person_id, (r).version, (r)."at", (r)."offset", (r)."precision", (r)."category", (r)."title", (r)."mime", (r)."size_bytes", (r)."sha256", (r).extra FROM pushed WHERE held IS NULL

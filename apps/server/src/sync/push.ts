@@ -1,32 +1,61 @@
 /** Gives each pushed record its own verdict, so that one bad record never blocks the rest. */
 import { envelopeSchema, type RefusalReason, SYNC_LIMITS } from '@asthma-diary/core/api/sync';
-import { type Envelope, replaces } from '@asthma-diary/core/records/envelope';
+import { type Envelope, type RawBody, replaces } from '@asthma-diary/core/records/envelope';
 import { definitionOf } from '@asthma-diary/core/records/registry';
 import { z } from 'zod';
-import { recordTables } from './tables';
+import { type Column, recordTables } from './tables';
 
 // Compiled, because an upload is checked record by record.
 const envelopes = z.compile(envelopeSchema);
 const knownKinds = new Map(
   recordTables.map(({ kind, columns }) => [
     kind as string,
-    { bodies: z.compile(definitionOf(kind).schema), fields: columns.map(({ field }) => field) },
+    {
+      bodies: z.compile(definitionOf(kind).schema),
+      columns,
+      fields: new Set(columns.map(({ field }) => field)),
+    },
   ]),
 );
 
 const nestsDeeperThan = (value: unknown, levels: number): boolean =>
   typeof value === 'object' &&
   value !== null &&
-  (levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(inner, levels - 1)));
+  (levels === 0 ||
+    (Array.isArray(value) ? value : Object.values(value)).some((inner) =>
+      nestsDeeperThan(inner, levels - 1),
+    ));
 
-/** How JSON writes a NUL or half a surrogate pair, neither of which Postgres can store as text. */
-const UNSTORABLE = /\\u(0000|d[89a-f])/;
+/** Postgres splits a push at these, several times quicker than it would read JSON. */
+export const SEPARATOR = { kinds: '\x1d', rows: '\x1e' };
 
-/** One field of a row literal, which Postgres reads about as quickly as COPY. Nothing at all is NULL. */
-function cellOf(value: unknown): string {
-  if (value === undefined || value === null) return '';
-  if (typeof value === 'number' || typeof value === 'boolean') return String(value);
-  return `"${(typeof value === 'string' ? value : JSON.stringify(value)).replace(/["\\]/g, '$&$&')}"`;
+/** How JSON writes a separator, and a NUL or half a surrogate pair, neither of which Postgres can store as text. */
+const UNSTORABLE = /\\u(001[de]|0000|d[89a-f])/;
+
+/** As a field of a row literal, which Postgres reads about as quickly as COPY. Nothing at all is NULL. */
+const quoted = (text: string): string => `"${text.replace(/["\\]/g, '$&$&')}"`;
+
+/** A valid body's part of a row literal, and its length as JSON. What fits no column goes into `extra`, as it is. */
+function cellsOf(body: RawBody, columns: Column[], fields: Set<string>): { cells: string; length: number } {
+  const extra = Object.keys(body).filter((field) => !fields.has(field));
+  let cells = '';
+  let length = 1;
+  for (const { field, isWord } of columns) {
+    const value = body[field];
+    cells += ',';
+    if (value === undefined) continue;
+    const isPlain = isWord || typeof value === 'number' || typeof value === 'boolean';
+    const json = isPlain ? String(value) : JSON.stringify(value);
+    if (!isPlain && UNSTORABLE.test(json)) {
+      extra.push(field);
+      continue;
+    }
+    cells += isPlain ? json : quoted(typeof value === 'string' ? value : json);
+    length += field.length + json.length + (isWord ? '"":"",' : '"":,').length;
+  }
+  if (extra.length === 0) return { cells: `${cells},`, length };
+  const json = JSON.stringify(Object.fromEntries(extra.map((field) => [field, body[field]])));
+  return { cells: `${cells},${quoted(json)}`, length: length + json.length - 1 };
 }
 
 interface Accepted extends Envelope {
@@ -42,27 +71,11 @@ function judge(record: unknown): Accepted | RefusalReason {
   const known = knownKinds.get(kind);
   if (!known) return 'unknownKind';
   if (nestsDeeperThan(body, SYNC_LIMITS.nesting)) return 'tooLarge';
-  const json = JSON.stringify(body);
-  if (json.length > SYNC_LIMITS.recordLength) return 'tooLarge';
-  if (!known.bodies.validate(body)) return 'invalid';
-
-  // Nothing is dropped or mended: what fits no column goes into `extra`.
-  const hasOddText = UNSTORABLE.test(json);
-  const extra = Object.keys(body).filter(
-    (field) => !known.fields.includes(field) || (hasOddText && UNSTORABLE.test(JSON.stringify(body[field]))),
-  );
-  const extraJson =
-    extra.length > 0 ? JSON.stringify(Object.fromEntries(extra.map((field) => [field, body[field]]))) : null;
-  const cells = known.fields.map((field) => (extra.includes(field) ? '' : cellOf(body[field])));
-  return {
-    kind,
-    id,
-    personId,
-    version,
-    body,
-    row: `(,${id},,${personId},${version},${cells},${cellOf(extraJson)})`,
-    length: json.length,
-  };
+  if (!known.bodies.validate(body))
+    return JSON.stringify(body).length > SYNC_LIMITS.recordLength ? 'tooLarge' : 'invalid';
+  const { cells, length } = cellsOf(body, known.columns, known.fields);
+  if (length > SYNC_LIMITS.recordLength) return 'tooLarge';
+  return { kind, id, personId, version, body, row: `(,${id},,${personId},${version}${cells})`, length };
 }
 
 export function preparePush(records: unknown[]) {
@@ -92,7 +105,12 @@ export function preparePush(records: unknown[]) {
     refused,
     liveIndexes,
     longest,
-    upserts: winners.size > removals.length ? JSON.stringify(upserts) : null,
+    upserts:
+      winners.size > removals.length
+        ? Object.entries(upserts)
+            .flatMap(([kind, rows]) => [kind, rows.join(SEPARATOR.rows)])
+            .join(SEPARATOR.kinds)
+        : null,
     removals: removals.length > 0 ? JSON.stringify(removals) : null,
   };
 }

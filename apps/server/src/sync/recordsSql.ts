@@ -1,5 +1,6 @@
 /** Writes the part of the migration that follows from the record registry. */
 import { serverFolder } from '../folders';
+import { SEPARATOR } from './push';
 import { type Column, type RecordTable, recordTables } from './tables';
 
 export const RECORDS_SQL_FILE = new URL('migrations/0001/3-records.sql', serverFolder);
@@ -26,7 +27,7 @@ CREATE TABLE ${name} (
 ${columns.map((column) => `  ${column.name} ${column.type},`).join('\n')}
   extra text,
   PRIMARY KEY (user_id, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON ${name} (user_id, position) WHERE position > 0;
 CALL own_rows_only('${name}');`;
 
@@ -35,15 +36,24 @@ const changing = ({ columns }: RecordTable, prefix = ''): string =>
     .map((name) => prefix + name)
     .join(', ');
 
+const parsed = ({ kind, name }: RecordTable) => `(
+        SELECT literal::${name}, n
+        FROM string_to_table(upserts ->> '${kind}', chr(${SEPARATOR.rows.charCodeAt(0)})) WITH ORDINALITY AS literals(literal, n) OFFSET 0
+      ) AS parsed(r, n)`;
+
+const insert = (table: RecordTable) => `
+  IF upserts ? '${table.kind}' THEN
+    INSERT INTO ${table.name} SELECT me, (r).id, head + n, ${changing(table, '(r).')} FROM ${parsed(table)};
+    GET DIAGNOSTICS added = ROW_COUNT;
+    head := head + added;
+  END IF;`;
+
 // New rows take a plain INSERT, which is quicker than ON CONFLICT; the lock on the head rules out a race.
 const upsert = (table: RecordTable) => `
   IF upserts ? '${table.kind}' THEN
     WITH pushed AS MATERIALIZED (
       SELECT r, head + n AS position, (SELECT version FROM ${table.name} WHERE (user_id, id) = (me, (r).id)) AS held
-      FROM (
-        SELECT literal::${table.name}, n
-        FROM jsonb_array_elements_text(upserts -> '${table.kind}') WITH ORDINALITY AS literals(literal, n) OFFSET 0
-      ) AS parsed(r, n)
+      FROM ${parsed(table)}
     ), added AS (
       INSERT INTO ${table.name} SELECT me, (r).id, position, ${changing(table, '(r).')} FROM pushed WHERE held IS NULL
     ), changed AS (
@@ -87,7 +97,16 @@ const ownerKinds = new Set(['person', ...recordTables.flatMap(({ parentKind }) =
 export const recordsSql =
   (): string => `-- Generated from the record registry by "npm run generate". Do not edit.
 -- "extra" holds, as JSON, the fields that no column can: a newer app's, and text with a NUL or half an emoji.
+-- Rows of up to a page stay uncompressed: packing a curve costs more than all else that is done with it.
 ${each(createTable)}
+
+-- For records that are all new. Returns the new head, or null and stores nothing if one of them is not.
+CREATE FUNCTION insert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$
+DECLARE added bigint;
+BEGIN${each(insert, '')}
+  RETURN head;
+EXCEPTION WHEN unique_violation THEN RETURN NULL;
+END $$;
 
 -- Keeps the greater version of each record, and returns the new head.
 CREATE FUNCTION upsert_records(me uuid, upserts jsonb, head bigint) RETURNS bigint LANGUAGE plpgsql AS $$

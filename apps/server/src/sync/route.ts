@@ -1,17 +1,39 @@
 import { ApiError } from '@asthma-diary/core/api/errors';
 import { SYNC_PROTOCOL, syncApi } from '@asthma-diary/core/api/sync';
+import { range } from 'd3-array';
+import type { Database } from '../db/database';
 import { runDueChecks } from '../files/checks';
 import { JsonText, route } from '../http/route';
-import { preparePush } from './push';
+import { preparePush, SEPARATOR } from './push';
 
 interface Outcome {
   /** Null if the account is gone. */
   recognised: boolean | null;
   storage_full: boolean;
-  records: string;
+  /** Null if the page is long. */
+  records: string | null;
+  records_end: number;
   reached: number;
   head: number;
   head_token: string;
+}
+
+const PARTS = 4;
+
+/** Writing JSON is most of a download's time, so several of Postgres's processes share a long page. */
+async function longPage(db: Database, userId: string, seen: number, outcome: Outcome): Promise<string> {
+  const edge = (part: number) => seen + Math.round(((outcome.records_end - seen) * part) / PARTS);
+  const parts = await Promise.all(
+    range(PARTS).map((part) =>
+      db.query<{ text: string }>('SELECT page_part($1, $2, $3, $4) AS text', [
+        userId,
+        edge(part),
+        edge(part + 1),
+        part === PARTS - 1 ? outcome.reached : edge(part + 1),
+      ]),
+    ),
+  );
+  return parts.flatMap(([part]) => part?.text || []).join(',');
 }
 
 export const syncRoute = route(
@@ -21,8 +43,8 @@ export const syncRoute = route(
       throw new ApiError('unsupportedProtocol', `This server speaks sync protocol ${SYNC_PROTOCOL}.`);
     const { refused, liveIndexes, upserts, removals, longest } = preparePush(records);
     const [outcome] = await db.query<Outcome>(
-      `SELECT recognised, storage_full, records, reached::float8, head::float8, head_token
-     FROM sync($1, $2, $3, $4, $5::text::jsonb, $6::text::jsonb, $7, $8, $9)`,
+      `SELECT recognised, storage_full, records, records_end::float8, reached::float8, head::float8, head_token
+     FROM sync($1, $2, $3, $4, jsonb_object(string_to_array($5, $10)), $6::text::jsonb, $7, $8, $9)`,
       [
         caller.userId,
         cursor?.position ?? 0,
@@ -33,6 +55,7 @@ export const syncRoute = route(
         Buffer.byteLength(upserts ?? '') + (removals?.length ?? 0),
         longest,
         settings.bytesPerUser,
+        SEPARATOR.kinds,
       ],
     );
     if (!outcome || outcome.recognised === null)
@@ -47,9 +70,10 @@ export const syncRoute = route(
     if (outcome.storage_full)
       refused.push(...liveIndexes.map((index) => ({ index, reason: 'storageFull' as const })));
     const next = { position: outcome.reached, commit: outcome.head, token: outcome.head_token };
+    const page = outcome.records ?? (await longPage(db, caller.userId, cursor?.position ?? 0, outcome));
     // Postgres has written the page as JSON already.
     return new JsonText(
-      `{"outcome":"synced","refused":${JSON.stringify(refused)},"cursor":${JSON.stringify(next)},"records":[${outcome.records}]}`,
+      `{"outcome":"synced","refused":${JSON.stringify(refused)},"cursor":${JSON.stringify(next)},"records":[${page}]}`,
     );
   },
 );

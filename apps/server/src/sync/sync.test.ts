@@ -62,6 +62,20 @@ describe.each(engines)('on %s', (engine) => {
     expect(await sync(user, records, first.cursor)).toMatchObject({ cursor: first.cursor, records: [] });
   });
 
+  test('rule 2: a large push of new records, an edit and a stale one comes back whole in a long page', async () => {
+    const [edited, newer, deleted] = [reading(), reading({}, { version: versionAt(3000) }), reading()];
+    const first = Array.from({ length: 700 }, () => reading());
+    await sync(user, [...first, edited, newer, deleted]);
+    const later = [
+      { ...edited, version: versionAt(2000), body: { ...edited.body, note: 'a\x1d\x1eb' } },
+      { ...deleted, version: versionAt(2000), body: null },
+    ];
+    const second = Array.from({ length: 700 }, () => reading());
+    await sync(user, [...second, ...later, { ...newer, version: versionAt(2000) }]);
+    const byId = (records) => records.toSorted((a, b) => a.id.localeCompare(b.id));
+    expect(byId(await pullAll(user))).toEqual(byId([...first, ...second, ...later, newer]));
+  });
+
   test('rule 2: the later version wins in either order, and the loser gets the winner back', async () => {
     const older = reading({ note: 'to be cleared' });
     const newer = reading({ value: 430 }, { id: older.id, version: versionAt(2000) });

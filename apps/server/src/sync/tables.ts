@@ -5,7 +5,7 @@ import { z } from 'zod';
 export interface Column {
   field: string;
   name: string;
-  type: 'bigint' | 'double precision' | 'boolean' | 'uuid' | 'text' | 'jsonb';
+  type: 'bigint' | 'double precision' | 'boolean' | 'uuid' | 'text' | 'json';
   /** An id or one of a fixed list, which JSON never has to escape. */
   isWord: boolean;
 }
@@ -40,7 +40,7 @@ function tableOf(kind: Kind): RecordTable {
     columns: Object.entries(properties).map(([field, { type = '', format = '', enum: choices }]) => ({
       field,
       name: `"${snakeCase(field)}"`,
-      type: SQL_TYPES[format] ?? SQL_TYPES[type] ?? 'jsonb',
+      type: SQL_TYPES[format] ?? SQL_TYPES[type] ?? 'json',
       isWord: format === 'uuid' || (type === 'string' && choices !== undefined),
     })),
     parentColumn: parent && `"${snakeCase(parent)}_id"`,
