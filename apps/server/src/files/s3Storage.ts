@@ -73,11 +73,9 @@ export function s3Storage(settings: S3Settings): Storage {
           new PutObjectCommand({ ...object(userId, id), ContentLength, Body: file.createReadStream() }),
           { abortSignal: request.signal },
         );
-      } catch (error) {
-        // A store that refuses before it has read the body would leave one of the SDK's 50 sockets taken.
-        request.abort();
-        throw error;
       } finally {
+        // The answer can come before the body's stream has ended, and would leave one of the SDK's 50 sockets taken.
+        request.abort();
         await file.close();
       }
     },
