@@ -760,228 +760,299 @@ BEGIN
 END $$;
 
 -- Removes what has just been deleted, and what is or belongs to anything ever deleted. Only the deletion
--- of a record that can have children looks at more than the rows just pushed.
-CREATE FUNCTION apply_deletions(me uuid, upserts jsonb, sweep_from bigint, pushed_end bigint, head bigint)
+-- of a person or of a table's parent looks at more of that table than the rows just pushed.
+CREATE FUNCTION apply_deletions(me uuid, upserts jsonb, pushed_start bigint, pushed_end bigint, head bigint)
 RETURNS bigint LANGUAGE plpgsql AS $$
-DECLARE doomed uuid[]; added bigint;
+DECLARE doomed uuid[]; kinds text[]; sweep_from bigint; added bigint;
 BEGIN
-  SELECT array_agg(id), CASE WHEN bool_or(kind IN ('person', 'reading', 'medicine')) THEN 0 ELSE sweep_from END
-  INTO doomed, sweep_from FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found;
+  SELECT array_agg(id), array_agg(kind) INTO doomed, kinds FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found;
   IF doomed IS NOT NULL THEN DELETE FROM person_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'person' THEN
     WITH gone AS (
       DELETE FROM person_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM person_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'person', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'person'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM personal_best_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'personalBest' THEN
     WITH gone AS (
       DELETE FROM personal_best_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM personal_best_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'personalBest', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'personalBest'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM zone_limits_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'zoneLimits' THEN
     WITH gone AS (
       DELETE FROM zone_limits_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM zone_limits_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'zoneLimits', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'zoneLimits'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM reading_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'reading' THEN
     WITH gone AS (
       DELETE FROM reading_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM reading_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'reading', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'reading'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM curve_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'reading'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'curve' THEN
     WITH gone AS (
       DELETE FROM curve_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM curve_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."reading_id") OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."reading_id") OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) OR "reading_id" IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'curve', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'curve'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM low_reading_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'lowReading' THEN
     WITH gone AS (
       DELETE FROM low_reading_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM low_reading_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'lowReading', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'lowReading'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM symptoms_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'symptoms' THEN
     WITH gone AS (
       DELETE FROM symptoms_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM symptoms_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'symptoms', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'symptoms'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM attack_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'attack' THEN
     WITH gone AS (
       DELETE FROM attack_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM attack_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'attack', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'attack'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM action_plan_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'actionPlan' THEN
     WITH gone AS (
       DELETE FROM action_plan_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM action_plan_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'actionPlan', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'actionPlan'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM medicine_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'medicine' THEN
     WITH gone AS (
       DELETE FROM medicine_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM medicine_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'medicine', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'medicine'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM schedule_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'medicine'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'schedule' THEN
     WITH gone AS (
       DELETE FROM schedule_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM schedule_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) OR "medicine_id" IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'schedule', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'schedule'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM stock_change_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'medicine'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'stockChange' THEN
     WITH gone AS (
       DELETE FROM stock_change_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM stock_change_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) OR "medicine_id" IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'stockChange', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'stockChange'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM medicine_reminder_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'medicine'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'medicineReminder' THEN
     WITH gone AS (
       DELETE FROM medicine_reminder_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM medicine_reminder_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) OR "medicine_id" IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'medicineReminder', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'medicineReminder'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM medicine_photo_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'medicine'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'medicinePhoto' THEN
     WITH gone AS (
       DELETE FROM medicine_photo_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM medicine_photo_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) OR "medicine_id" IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'medicinePhoto', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'medicinePhoto'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM measure_reminder_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'measureReminder' THEN
     WITH gone AS (
       DELETE FROM measure_reminder_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM measure_reminder_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'measureReminder', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'measureReminder'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM dose_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'medicine'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'dose' THEN
     WITH gone AS (
       DELETE FROM dose_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM dose_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found."medicine_id") OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) OR "medicine_id" IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'dose', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'dose'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM pollen_day_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'pollenDay' THEN
     WITH gone AS (
       DELETE FROM pollen_day_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM pollen_day_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'pollenDay', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'pollenDay'::text; END IF;
   END IF;
   IF doomed IS NOT NULL THEN DELETE FROM document_records WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', 'person'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? 'document' THEN
     WITH gone AS (
       DELETE FROM document_records WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM (SELECT * FROM document_records WHERE user_id = me AND position > 0 AND position > sweep_from AND position <= pushed_end ORDER BY position) AS found
-        WHERE EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)))
+        WHERE CASE WHEN position > pushed_start
+          THEN EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.id) OFFSET 0) OR EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, found.person_id) OFFSET 0)
+          ELSE person_id IN (SELECT id FROM (SELECT * FROM deletions WHERE user_id = me AND position > 0 AND position > pushed_end AND position <= head ORDER BY position) AS found) END))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, 'document', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT EXISTS (SELECT FROM deletions WHERE (user_id, id) = (me, gone.id) OFFSET 0);
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || 'document'::text; END IF;
   END IF;
   RETURN head;
 END $$;

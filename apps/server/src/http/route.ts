@@ -21,7 +21,7 @@ export interface Caller {
 
 /** A reply that is JSON already, and is sent as it is. */
 export class JsonText {
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Readable) {}
 }
 
 /** A reply that is a file. */

@@ -62,22 +62,35 @@ const upsert = (table: RecordTable) => `
     ) SELECT coalesce(max(position), head) INTO head FROM pushed WHERE held IS NULL OR (r).version > held;
   END IF;`;
 
-const applyDeletions = ({ kind, name, parentColumn }: RecordTable) => `
+const JUST_DELETED = `(SELECT id FROM ${between('deletions', 'pushed_end', 'head')})`;
+
+const ownerColumns = ({ parentColumn }: RecordTable): string[] => ['person_id', parentColumn ?? []].flat();
+
+// A row just pushed may belong to anything ever deleted, an older one only to what has just been.
+const isOrphan = (table: RecordTable) => `CASE WHEN position > pushed_start
+          THEN ${['id', ...ownerColumns(table)].map((column) => isDeleted(`found.${column}`)).join(' OR ')}
+          ELSE ${ownerColumns(table)
+            .map((column) => `${column} IN ${JUST_DELETED}`)
+            .join(' OR ')} END`;
+
+const applyDeletions = (table: RecordTable) => {
+  const { kind, name, parentKind = 'person' } = table;
+  return `
   IF doomed IS NOT NULL THEN DELETE FROM ${name} WHERE user_id = me AND id = ANY (doomed); END IF;
+  sweep_from := CASE WHEN kinds && ARRAY['person', '${parentKind}'] THEN 0 ELSE pushed_start END;
   IF sweep_from = 0 OR upserts ? '${kind}' THEN
     WITH gone AS (
       DELETE FROM ${name} WHERE user_id = me AND id = ANY (ARRAY(
         SELECT id FROM ${between(name, 'sweep_from', 'pushed_end')}
-        WHERE ${['id', 'person_id', parentColumn ?? []]
-          .flat()
-          .map((column) => isDeleted(`found.${column}`))
-          .join(' OR ')}))
+        WHERE ${isOrphan(table)}))
       RETURNING id, person_id, version
     ) INSERT INTO deletions SELECT me, id, '${kind}', person_id, version, head + row_number() OVER () FROM gone
       WHERE NOT ${isDeleted('gone.id')};
     GET DIAGNOSTICS added = ROW_COUNT;
     head := head + added;
+    IF added > 0 THEN kinds := kinds || '${kind}'::text; END IF;
   END IF;`;
+};
 
 const ENVELOPE = `'","id":"', id, '","personId":"', person_id, '","version":"', version, '","body":`;
 
@@ -91,8 +104,6 @@ const changes = (table: RecordTable) => `
        concat_ws(',', ${list(table, member)}, substr(left(extra, -1), 2)), '}}')
      FROM ${between(table.name, 'seen', 'records_end')}
     UNION ALL`;
-
-const ownerKinds = new Set(['person', ...recordTables.flatMap(({ parentKind }) => parentKind ?? [])]);
 
 export const recordsSql =
   (): string => `-- Generated from the record registry by "npm run generate". Do not edit.
@@ -115,13 +126,12 @@ BEGIN${each(upsert, '')}
 END $$;
 
 -- Removes what has just been deleted, and what is or belongs to anything ever deleted. Only the deletion
--- of a record that can have children looks at more than the rows just pushed.
-CREATE FUNCTION apply_deletions(me uuid, upserts jsonb, sweep_from bigint, pushed_end bigint, head bigint)
+-- of a person or of a table's parent looks at more of that table than the rows just pushed.
+CREATE FUNCTION apply_deletions(me uuid, upserts jsonb, pushed_start bigint, pushed_end bigint, head bigint)
 RETURNS bigint LANGUAGE plpgsql AS $$
-DECLARE doomed uuid[]; added bigint;
+DECLARE doomed uuid[]; kinds text[]; sweep_from bigint; added bigint;
 BEGIN
-  SELECT array_agg(id), CASE WHEN bool_or(kind IN (${[...ownerKinds].map((kind) => `'${kind}'`).join(', ')})) THEN 0 ELSE sweep_from END
-  INTO doomed, sweep_from FROM ${between('deletions', 'pushed_end', 'head')};${each(applyDeletions, '')}
+  SELECT array_agg(id), array_agg(kind) INTO doomed, kinds FROM ${between('deletions', 'pushed_end', 'head')};${each(applyDeletions, '')}
   RETURN head;
 END $$;
 

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { ApiError } from '@asthma-diary/core/api/errors';
 import { SYNC_PROTOCOL, syncApi } from '@asthma-diary/core/api/sync';
 import { range } from 'd3-array';
@@ -21,19 +22,29 @@ interface Outcome {
 const PARTS = 4;
 
 /** Writing JSON is most of a download's time, so several of Postgres's processes share a long page. */
-async function longPage(db: Database, userId: string, seen: number, outcome: Outcome): Promise<string> {
+function queryParts(db: Database, userId: string, seen: number, outcome: Outcome): Promise<string>[] {
   const edge = (part: number) => seen + Math.round(((outcome.records_end - seen) * part) / PARTS);
-  const parts = await Promise.all(
-    range(PARTS).map((part) =>
-      db.query<{ text: string }>('SELECT page_part($1, $2, $3, $4) AS text', [
-        userId,
-        edge(part),
-        edge(part + 1),
-        part === PARTS - 1 ? outcome.reached : edge(part + 1),
-      ]),
-    ),
-  );
-  return parts.flatMap(([part]) => part?.text || []).join(',');
+  return range(PARTS).map(async (part) => {
+    const [row] = await db.query<{ text: string }>('SELECT page_part($1, $2, $3, $4) AS text', [
+      userId,
+      edge(part),
+      edge(part + 1),
+      part === PARTS - 1 ? outcome.reached : edge(part + 1),
+    ]);
+    return row?.text ?? '';
+  });
+}
+
+/** Each part is compressed while the next arrives. If one fails, the reply breaks off, and is no JSON. */
+async function* joined(opening: string, parts: Promise<string>[]): AsyncGenerator<string> {
+  let before = opening;
+  for await (const part of parts) {
+    if (!part) continue;
+    yield before;
+    yield part;
+    before = ',';
+  }
+  yield before === opening ? `${opening}]}` : ']}';
 }
 
 export const syncRoute = route(
@@ -70,10 +81,13 @@ export const syncRoute = route(
     if (outcome.storage_full)
       refused.push(...liveIndexes.map((index) => ({ index, reason: 'storageFull' as const })));
     const next = { position: outcome.reached, commit: outcome.head, token: outcome.head_token };
-    const page = outcome.records ?? (await longPage(db, caller.userId, cursor?.position ?? 0, outcome));
-    // Postgres has written the page as JSON already.
-    return new JsonText(
-      `{"outcome":"synced","refused":${JSON.stringify(refused)},"cursor":${JSON.stringify(next)},"records":[${page}]}`,
-    );
+    // Postgres writes the page as JSON.
+    const opening = `{"outcome":"synced","refused":${JSON.stringify(refused)},"cursor":${JSON.stringify(next)},"records":[`;
+    if (outcome.records !== null) return new JsonText(`${opening}${outcome.records}]}`);
+    const parts = queryParts(db, caller.userId, cursor?.position ?? 0, outcome);
+    // A part may fail before its turn, or after the device has gone.
+    Promise.all(parts).catch((err) => request.log.error({ err }, 'a page broke off'));
+    await parts[0];
+    return new JsonText(Readable.from(joined(opening, parts)));
   },
 );

@@ -72,7 +72,6 @@ describe.each(engines)('on %s', (engine) => {
     ];
     const second = Array.from({ length: 700 }, () => reading());
     await sync(user, [...second, ...later, { ...newer, version: versionAt(2000) }]);
-    const byId = (records) => records.toSorted((a, b) => a.id.localeCompare(b.id));
     expect(byId(await pullAll(user))).toEqual(byId([...first, ...second, ...later, newer]));
   });
 
@@ -108,6 +107,16 @@ describe.each(engines)('on %s', (engine) => {
     expect(byId(afterwards.records)).toEqual(byId([deleted(late), deleted(dose)]));
     expect((await pullAll(user)).map(({ body }) => body)).toEqual(Array(6).fill(null));
     expect(JSON.stringify(await server.dump())).not.toContain('private');
+  });
+
+  test('rule 3: a parent takes along the children that the deleting device never saw, and no others', async () => {
+    const [gone, kept] = [reading(), reading()];
+    const [goneCurve, keptCurve] = [gone, kept].map(({ id }) =>
+      reading({}, { kind: 'curve', body: { readingId: id, interval: 0.01, samples: [1, 2] } }),
+    );
+    await sync(user, [gone, kept, goneCurve, keptCurve]);
+    await sync(user, [deleted(gone)]);
+    expect(byId(await pullAll(user))).toEqual(byId([deleted(gone), deleted(goneCurve), kept, keptCurve]));
   });
 
   test('rule 4: a puller misses nothing while eight writers commit at once', async () => {
