@@ -45,6 +45,7 @@ const planFor = (target) =>
     prompts: [{ at, target }],
     notices: [],
     snoozes: {},
+    names: {},
     wording: createWording({ language: 'en', weightUnit: 'kg' }),
   });
 const measurement = planFor({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { type ColorName, radius, space, useTheme } from './theme';
+import { type ColorName, radius, space, useLargeText, useTheme } from './theme';
 
 const looks = {
   primary: { ground: 'accent', ink: 'onAccent' },
@@ -31,6 +31,7 @@ interface Props {
 
 export function Button({ label, onPress, look = 'primary', icon, compact, busy, spokenLabel }: Props) {
   const { colors } = useTheme();
+  const isLarge = useLargeText();
   const { ground, ink }: { ground?: ColorName; ink: ColorName } = looks[look];
   return (
     <Touchable
@@ -43,7 +44,7 @@ export function Button({ label, onPress, look = 'primary', icon, compact, busy, 
         ground && [styles.filled, { backgroundColor: colors[ground] }],
       ]}
     >
-      {icon && <Icon shape={icon} color={ink} size={compact ? 18 : 20} />}
+      {icon && !isLarge && <Icon shape={icon} color={ink} size={compact ? 18 : 20} />}
       <Text variant={compact ? 'secondary' : 'body'} color={ink} strong centered>
         {label}
       </Text>
@@ -78,7 +79,13 @@ export function SideBySide({ narrowest = 150, children }: { narrowest?: number; 
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.s, borderRadius: radius.control },
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    borderRadius: radius.control,
+  },
   large: { minHeight: 54, paddingVertical: space.s },
   filled: { paddingHorizontal: space.m },
   iconButton: { alignItems: 'center' },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Card, Column, Inline } from './layout';
 import { Text } from './Text';
-import { type ColorName, space, useTheme } from './theme';
+import { type ColorName, space, useLargeText, useTheme } from './theme';
 
 /** Yellow and red belong to zones and emergencies. Everything else is blue or quiet. */
 const tones = {
@@ -26,6 +26,7 @@ interface Props {
 
 export function Notice({ tone = 'info', icon, title, body, action, children }: Props) {
   const { colors, textScale } = useTheme();
+  const isLarge = useLargeText();
   const { ground, ink } = tones[tone];
   // The button moves under the text rather than break a long word, such as a medicine's name.
   const narrowest = Math.max(190, ...title.split(' ').map((word) => 34 + word.length * 9.5));
@@ -33,7 +34,7 @@ export function Notice({ tone = 'info', icon, title, body, action, children }: P
     <Card style={{ backgroundColor: colors[ground] }}>
       <Inline wrap style={styles.line}>
         <Inline gap="m" style={[styles.message, { flexBasis: narrowest * textScale }]}>
-          <Icon shape={icon} color={ink} />
+          {!isLarge && <Icon shape={icon} color={ink} />}
           <Column gap="xs" style={styles.texts}>
             <Text strong>{title}</Text>
             {body && <Text variant="secondary">{body}</Text>}

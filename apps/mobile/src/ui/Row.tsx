@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { type ColorName, radius, space, themedStyles, useTheme } from './theme';
+import { type ColorName, radius, space, themedStyles, useLargeText, useTheme } from './theme';
 
 export interface RowProps {
   title: string;
@@ -49,7 +49,7 @@ export function RowContent({ title, detail, value, icon, leading, color }: RowPr
 export function Row(props: RowProps) {
   const { onPress, trailing } = props;
   // With large text there is no room beside the words.
-  const stacked = useTheme().textScale > 1.25;
+  const stacked = useLargeText();
   const style = [rowStyles.row, !stacked && rowStyles.main];
   return (
     <View style={!stacked && rowStyles.frame}>

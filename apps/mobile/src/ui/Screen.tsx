@@ -9,7 +9,7 @@ import { Column, Footnote, Inline } from './layout';
 import { goBack } from './navigation';
 import { useOwner } from './owner';
 import { Text } from './Text';
-import { COLUMN_WIDTH, space, themedStyles } from './theme';
+import { COLUMN_WIDTH, space, themedStyles, useLargeText } from './theme';
 import { ToastHost } from './toast';
 import { useWording } from './wording';
 
@@ -30,6 +30,7 @@ export interface ScreenProps {
 export function Screen({ title, subtitle, top, action, footer, list, children }: ScreenProps) {
   const { t } = useWording();
   const styles = useStyles();
+  const isLarge = useLargeText();
   const owner = useOwner();
   // Inside the tabs, the tab bar has already taken the bottom inset.
   const insets = useSafeAreaInsets();
@@ -51,7 +52,7 @@ export function Screen({ title, subtitle, top, action, footer, list, children }:
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Inline gap="xs" style={[styles.column, top ? styles.topHeader : styles.header]}>
           {!top && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
-          <Inline spread wrap={top} style={styles.titles}>
+          <Inline spread wrap={top || isLarge} style={styles.titles}>
             <View style={styles.title}>
               <Text variant={top ? 'title' : 'section'} heading={1}>
                 {title}

@@ -31,7 +31,7 @@ export function Text({ variant = 'body', color = 'text', strong, centered, headi
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  text: { fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
   strong: { fontWeight: '600' },
   centered: { textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { radius, space, themedStyles, useTheme } from './theme';
+import { radius, space, themedStyles, useLargeText } from './theme';
 
 export interface Option<Value> {
   value: Value;
@@ -23,8 +23,9 @@ interface SegmentedProps<Value> {
 /** One of a few. Wraps when the labels no longer fit side by side. */
 export function Segmented<Value>({ label, options, value, onChange, onClear }: SegmentedProps<Value>) {
   const styles = useStyles();
-  const flexBasis =
-    useTheme().textScale > 1.25 || options.length > 9 ? '40%' : options.length > 5 ? '30%' : 'auto';
+  // With large text each label takes the width that it needs, so that no word is broken.
+  const isLarge = useLargeText();
+  const flexBasis = isLarge || options.length <= 5 ? 'auto' : options.length > 9 ? '40%' : '30%';
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map((option) => {
@@ -35,7 +36,7 @@ export function Segmented<Value>({ label, options, value, onChange, onClear }: S
             role="radio"
             aria-checked={chosen}
             onPress={() => (chosen ? onClear?.() : onChange(option.value))}
-            style={[styles.segment, { flexBasis }, chosen && styles.chosenSegment]}
+            style={[styles.segment, { flexBasis }, isLarge && styles.roomy, chosen && styles.chosenSegment]}
           >
             <Text variant="secondary" color={chosen ? 'onAccent' : 'text'} strong centered>
               {option.label}
@@ -93,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
   },
   segment: { flexGrow: 1, paddingHorizontal: space.xs, borderRadius: radius.control },
+  roomy: { paddingHorizontal: space.m, maxWidth: '100%' },
   chosenSegment: { backgroundColor: colors.accent },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   chip: {

@@ -89,6 +89,9 @@ export const ThemeContext = createContext<Theme>({ scheme: 'light', colors: ligh
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
+/** From here on, layouts stack, and leave out icons that would take the words' room. */
+export const useLargeText = (): boolean => useTheme().textScale > 1.25;
+
 /** Styles that need colours: `const useStyles = themedStyles((colors) => ({ … }))`. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   make: (colors: Colors) => Styles,

@@ -5,7 +5,7 @@ import { Card, Column, Footnote } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { space, useTheme } from '@/ui/theme';
+import { space, useLargeText } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
 import { useMedicines } from '../medicines/useMedicines';
 import { MedicinePicture } from './MedicinePicture';
@@ -14,7 +14,7 @@ import { openPhoto } from './PhotoRow';
 /** All current medicines at a glance: to show in a pharmacy, or to someone who is helping. */
 export function GalleryScreen() {
   const wording = useWording();
-  const width = useTheme().textScale > 1.25 ? '100%' : '50%';
+  const width = useLargeText() ? '100%' : '50%';
   return (
     <Screen title={wording.t('packs.photo.all')}>
       <Loaded query={useMedicines()}>
@@ -32,7 +32,8 @@ export function GalleryScreen() {
                     <MedicinePicture medicine={medicine} />
                     <Column gap="xs">
                       <Text variant="secondary" strong>
-                        {describeMedicine(medicine).replaceAll('/', '/\u200b')}
+                        {/* A line may break after the slash between two substances. */}
+                        {describeMedicine(medicine).replace(/\/(?!\d)/g, '/\u200b')}
                       </Text>
                       <Footnote>{describeRegimen(regimen, medicine.form, wording)}</Footnote>
                     </Column>

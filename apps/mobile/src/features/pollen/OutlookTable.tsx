@@ -11,7 +11,7 @@ import { Icon } from '@/ui/Icon';
 import { Card, Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { MIN_TARGET, radius, space, themedStyles } from '@/ui/theme';
+import { MIN_TARGET, radius, space, themedStyles, useLargeText } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
 import { Meter } from './Meter';
 
@@ -112,7 +112,8 @@ function AllergenRow({
 }
 
 export function OutlookTable({ days, followed }: { days: PollenDay[]; followed: Allergen[] }) {
-  const { t } = useWording();
+  const { t, format } = useWording();
+  const isLarge = useLargeText();
   const styles = useStyles();
   const nameOf = useDayName();
   return (
@@ -120,18 +121,21 @@ export function OutlookTable({ days, followed }: { days: PollenDay[]; followed: 
       <View style={styles.columns}>
         {days.map((day) => (
           <View key={day.date} style={styles.grow}>
-            <Text variant="secondary" strong centered>
-              {nameOf(day)}
+            <Text variant={isLarge ? 'caption' : 'secondary'} strong centered>
+              {isLarge ? format.date(day.date, 'day') : nameOf(day)}
             </Text>
-            <Text variant="caption" color={isForecast(day.source) ? 'accent' : 'muted'} centered>
-              {t(
-                !hasValues(day)
-                  ? 'pollen.noData'
-                  : isForecast(day.source)
-                    ? 'pollen.forecast'
-                    : 'pollen.estimate',
-              )}
-            </Text>
+            {/* The lines under the table say the same. */}
+            {!isLarge && (
+              <Text variant="caption" color={isForecast(day.source) ? 'accent' : 'muted'} centered>
+                {t(
+                  !hasValues(day)
+                    ? 'pollen.noData'
+                    : isForecast(day.source)
+                      ? 'pollen.forecast'
+                      : 'pollen.estimate',
+                )}
+              </Text>
+            )}
           </View>
         ))}
       </View>

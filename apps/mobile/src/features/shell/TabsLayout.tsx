@@ -1,9 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import House from 'lucide-react-native/icons/house';
 import Pill from 'lucide-react-native/icons/pill';
 import Settings from 'lucide-react-native/icons/settings';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/Icon';
@@ -55,6 +56,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+/** In a browser the other tabs stay in the page, where the keyboard would reach their hidden buttons. */
+const TabContent = ({ children }: { children: ReactNode }) => (
+  <View {...{ inert: !useIsFocused() }} style={useStyles().content}>
+    {children}
+  </View>
+);
+
 export function TabsLayout() {
   const insets = useSafeAreaInsets();
   const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
@@ -63,13 +71,16 @@ export function TabsLayout() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => (
-        <SafeAreaInsetsContext value={aboveTabBar}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={aboveTabBar}>
+          <TabContent>{children}</TabContent>
+        </SafeAreaInsetsContext>
       )}
     />
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  content: { flex: 1 },
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   tab: { flexGrow: 1, flexShrink: 1, minWidth: '20%', alignItems: 'center', paddingVertical: 6, gap: 1 },
