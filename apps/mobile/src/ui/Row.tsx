@@ -22,10 +22,11 @@ export interface RowProps {
 }
 
 export function RowContent({ title, detail, value, icon, leading, color }: RowProps) {
+  const isLarge = useLargeText();
   const titleWidth = 110 * useTheme().textScale;
   return (
     <>
-      {icon ? <Icon shape={icon} color={color} /> : leading}
+      {icon ? !isLarge && <Icon shape={icon} color={color} /> : leading}
       <View style={rowStyles.texts}>
         <View style={rowStyles.firstLine}>
           <Text color={color} style={[rowStyles.title, { flexBasis: titleWidth }]}>
