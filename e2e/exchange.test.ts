@@ -16,9 +16,11 @@ import { openBackup } from '@asthma-diary/exchange/backup/openBackup';
 import { writeBackup } from '@asthma-diary/exchange/backup/writeBackup';
 import { tidyCsv } from '@asthma-diary/exchange/export/tidyCsv';
 import { causeOf, checksum, context, read, sample, sourceOf } from '@asthma-diary/exchange/testing/files';
+import { PASSWORD, scratchFolder, startTestServer } from '@asthma-diary/server/testing/server';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
+import { createDevice } from './support/device';
 
 async function filledDiary(days = 365) {
   const store = await openTestStore();
@@ -84,9 +86,9 @@ describe('import', () => {
 });
 
 describe('backup', () => {
-  async function backUp(store) {
+  async function backUp(store, files?) {
     const pieces = [];
-    const missing = await writeBackup(await backupContent(store), {
+    const missing = await writeBackup(await backupContent(store, files), {
       write: (piece) => pieces.push(piece),
       checksum,
     });
@@ -165,6 +167,28 @@ describe('backup', () => {
     ).toEqual([]);
     const dose = (await store.list('dose')).find(({ slotId }) => slotId);
     expect(dose.id).toBe(doseIdOf({ ...dose, date: dose.dueDate }));
+  });
+
+  test('restored into an account it reaches another device, whose backup fetches the files first', async ({
+    onTestFinished,
+  }) => {
+    const { store } = await filledDiary(10);
+    const server = await startTestServer('PGlite');
+    const [first, second] = [0, 1].map(() => createDevice(server.url, scratchFolder()));
+    onTestFinished(async () => {
+      await Promise.all([first.quit(), second.quit()]);
+      await server.stop();
+    });
+    const credentials = { email: `${randomUUID()}@example.org`, password: PASSWORD, device: 'Test' };
+    await first.accounts.signUp(credentials);
+    await restore(first.diary.store, await backUp(store), first.diary.signIn.accountId);
+    await first.diary.files.sendNow();
+    await second.accounts.signIn(credentials, { askToJoin: async () => true });
+    await second.diary.files.sendNow();
+
+    expect(await countsIn(second.diary.store)).toEqual(await countsIn(store));
+    expect((await backUp(second.diary.store)).missing).toBeGreaterThan(0);
+    expect((await backUp(second.diary.store, second.diary.files)).missing).toBe(0);
   });
 
   test('a change made since the backup stays', async () => {

@@ -73,6 +73,21 @@ export function unitByMagnitude({ role, samples }: Pick<Column, 'role' | 'sample
   return isQuantity(role) && role !== 'weight' ? unitsOf(role)[0] : undefined;
 }
 
+/**
+ * In "Time, PEF, Time, PEF" each value has a time of its own: the one before it, or the one after it if the
+ * table begins with a value.
+ */
+export function ownTimeOf(value: Column, columns: Column[]): Column | undefined {
+  const clocks = columns.filter(
+    ({ role, part, samples }) => role === 'time' && !part && mostly(samples, (cell) => /\d/.test(cell)),
+  );
+  if (clocks.length < 2) return undefined;
+  const first = columns.find(({ role }) => role === 'time' || isQuantity(role));
+  return first?.role === 'time'
+    ? clocks.findLast(({ index }) => index < value.index)
+    : clocks.find(({ index }) => index > value.index);
+}
+
 const DATE_PARTS = ['year', 'month', 'day'];
 
 /** Settles what depends on the other columns. */

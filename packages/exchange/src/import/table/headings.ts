@@ -74,7 +74,7 @@ const names: [Role, RegExp][] = [
   ['day', /^(day|tag)$/],
   ['hour', /^(hour|stunde)$/],
   ['minute', /^minute$/],
-  ['type', /^(type|typ|kind|art|measure|metric|parameter|messgroesse)$/],
+  ['type', /^(type|typ|art|measure|metric|parameter|messgroesse)$/],
   ['value', /^(value|wert|messwert|result|ergebnis|reading)$/],
   ['unit', /^(units?|einheit)$/],
   ['blows', /^blows$/],
@@ -85,8 +85,8 @@ const names: [Role, RegExp][] = [
 
 const PUFFS = /puff|\bhu(b|ebe|be)\b|spruehst/;
 const RELIEVER = /reliever|rescue|notfall|bedarf|\bsaba\b|salbu|albuterol|ventolin|sultanol|inhaler|spray/;
-/** "Blow 2", "Versuch 1", or just "3". */
-const BLOW = /\b(blow|try|attempt|reading|versuch|messung|wert|value)\b|^\d$/;
+/** "Blow 2", "Versuch 1", "Mittags", or just "3". */
+const BLOW = /\b(blow|try|attempt|reading|versuch|messung|wert|value|noon|midday|mittags?)\b|^\d$/;
 
 export function relieverNamed(text: string): Meaning['reliever'] {
   const words = plainWords(text).replace(

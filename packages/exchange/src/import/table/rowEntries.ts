@@ -9,13 +9,16 @@ import { sort } from 'd3-array';
 import { textFromCell } from '../../export/cells';
 import { entryOf, setOfBlows } from '../entries';
 import { type Fault, type ImportContext, isFault } from '../outcome';
-import type { DayPart } from '../times';
 import { isQuantity, type Quantity, rangeFault, readValue, splitBlows, unitNamed } from '../values';
 import { isSymptom, readAnswer } from './answers';
-import type { Column } from './columns';
+import { type Column, ownTimeOf } from './columns';
 import { offeredRoles, type Role, relieverNamed } from './headings';
 import { cellIn, momentOfRow, type Row } from './rowTime';
 import { readTypedRow, type ValueCell } from './typedRow';
+
+type When = Pick<ValueCell, 'part' | 'time'>;
+
+const keyOf = ({ part, time }: When) => `${part} ${time?.index}`;
 
 export function rowReader(columns: Column[], { now, person }: ImportContext) {
   const having = (fits: (role: Role) => boolean) => columns.filter(({ role }) => fits(role));
@@ -27,16 +30,16 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
     ({ role }) => (offeredRoles as readonly Role[]).indexOf(role),
     ({ part }) => part === 'evening',
     ({ reliever }) => reliever === 'after',
-  );
+  ).map((column) => ({ ...column, time: ownTimeOf(column, columns) }));
   const isOurOwn = having((role) => role === 'offset').length > 0;
 
   function valueCells(row: Row): ValueCell[] {
     return valueColumns.flatMap((column) => {
-      const { role, part, reliever } = column;
+      const { role, part, reliever, time } = column;
       const text = cellIn(row.cells, column);
       if (!text) return [];
       const rowsUnit = isQuantity(role) && row.text('unit') && unitNamed(role, row.text('unit'));
-      return { role, part, reliever, text, unit: rowsUnit || column.unit };
+      return { role, part, reliever, time, text, unit: rowsUnit || column.unit };
     });
   }
 
@@ -50,7 +53,7 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
     const faults: Fault[] = [];
     /** Cells with the same key make one entry. */
     const entries = new Map<string, ImportedEntry>();
-    const moments = new Map<DayPart | undefined, Moment | undefined>();
+    const moments = new Map<string, Moment | undefined>();
 
     function accepted<T>(read: T | Fault): T | undefined {
       if (!isFault(read)) return read;
@@ -58,13 +61,14 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
       return undefined;
     }
 
-    function momentIn(part?: DayPart): Moment | undefined {
-      if (!moments.has(part)) {
-        const read = momentOfRow(row, date, timeColumns, part);
+    function momentOf(when: When): Moment | undefined {
+      const key = keyOf(when);
+      if (!moments.has(key)) {
+        const read = momentOfRow(row, date, when.time ? [when.time] : timeColumns, when.part);
         const isAhead = !isFault(read) && isFuture(read, now);
-        moments.set(part, accepted<Moment>(isAhead ? { reason: 'future', text: row.dateText } : read));
+        moments.set(key, accepted<Moment>(isAhead ? { reason: 'future', text: row.dateText } : read));
       }
-      return moments.get(part);
+      return moments.get(key);
     }
 
     function numberIn(quantity: Quantity, text: string, unit?: string): number | undefined {
@@ -74,34 +78,35 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
       return accepted(rangeFault(quantity, value, text, isChildOn(person, date)) ?? value);
     }
 
-    function addValue(quantity: Quantity, { text, unit, part, reliever }: ValueCell): void {
+    function addValue(quantity: Quantity, cell: ValueCell): void {
+      const { text, unit, reliever } = cell;
       const blown = quantity !== 'puffs' && isBlown(quantity);
       const values = (blown ? splitBlows(text) : [text]).flatMap(
         (each) => numberIn(quantity, each, unit) ?? [],
       );
-      const moment = values.length > 0 && momentIn(part);
+      const moment = values.length > 0 && momentOf(cell);
       if (!moment) return;
       const entry = entryOf(quantity, values[0] ?? 0, moment);
       if (blown && entry.kind === 'reading') {
         const timing = reliever ?? relieverNamed(row.text('reliever'));
-        const key = `${quantity} ${part} ${timing}`;
+        const key = `${quantity} ${keyOf(cell)} ${timing}`;
         const held = entries.get(key);
         const earlier = held?.kind === 'reading' ? (held.blows ?? [held.value]) : [];
         entries.set(key, { ...entry, ...setOfBlows([...earlier, ...values]), reliever: timing });
       } else entries.set(`cell ${entries.size}`, entry);
     }
 
-    function addAnswer({ role, text, part }: ValueCell): void {
-      const answer = accepted(readAnswer(role, text));
-      const moment = answer && momentIn(part);
-      const key = `symptoms ${part ?? ''}`.trim();
+    function addAnswer(cell: ValueCell): void {
+      const answer = accepted(readAnswer(cell.role, cell.text));
+      const moment = answer && momentOf(cell);
+      const key = `symptoms ${keyOf(cell)}`;
       if (moment) entries.set(key, { ...entries.get(key), ...answer, ...moment, kind: 'symptoms' });
     }
 
     const cells = valueCells(row);
-    const typedAt = row.text('type') ? momentIn() : undefined;
+    const typedAt = row.text('type') ? momentOf({}) : undefined;
     const typed = typedAt && accepted<ImportedEntry | ValueCell>(readTypedRow(row, typedAt));
-    if (typed && 'kind' in typed) entries.set(typed.kind, typed);
+    if (typed && 'kind' in typed) entries.set(`${typed.kind} ${keyOf({})}`, typed);
     else if (typed) cells.unshift(typed);
     for (const cell of cells) {
       if (isQuantity(cell.role)) addValue(cell.role, cell);

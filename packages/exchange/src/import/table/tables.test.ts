@@ -55,6 +55,11 @@ test.each([
   ],
   ['a column without a heading', 'Date,PEF,\n2026-04-02,400,checked', ['pef 400']],
   ['a note with commas and no quotes', 'Date,PEF,Note\n2026-04-02,400,tight, then better', ['pef 400']],
+  [
+    'three times a day',
+    'Datum;Früh;Mittags;Abends\n2.4.26;400;410;420',
+    ['pef 400 morning', 'pef 410', 'pef 420 evening'],
+  ],
   ['no headings', '2026-04-02,400,felt fine', ['pef 400']],
   ['headings that repeat', 'Date,PEF\n2026-04-02,400\n\nDate,PEF\n2026-04-02,410', ['pef 400', 'pef 410']],
   ['midnight for a plain date', 'Date,PEF\n2026-04-02 00:00:00,400', ['pef 400']],
@@ -93,6 +98,13 @@ test('a clock time belongs to the column of its part of the day', async () =>
     `${DAY}T07:10:00 pef 400`,
     `${DAY} pef 410 evening`,
   ]));
+
+test.each([
+  `Date,Time,PEF,Time,PEF\n${DAY},7:10,400,13:00,410`,
+  `Date,PEF,Time,PEF,Time\n${DAY},400,7:10,410,13:00`,
+])('values that have a time each are not taken for blows', async (file) =>
+  expect(linesOf(await read(file))).toEqual([`${DAY}T07:10:00 pef 400`, `${DAY}T13:00:00 pef 410`]),
+);
 
 test('each row that is not taken has its reason, and costs no other', async () => {
   const preview = await read(
@@ -133,7 +145,7 @@ describe('questions', () => {
   });
 
   test("two people's rows are never mixed", async () => {
-    const file = `Date,Name,PEF\n${DAY},Mia,200\n${DAY},Ben,300`;
+    const file = `Datum,Kind,PEF\n${DAY},Mia,200\n${DAY},Ben,300`;
     expect(await asked(file)).toEqual(['person']);
     expect(linesOf(await read(file, { person: 'Ben' }))).toEqual([`${DAY} pef 300`]);
   });

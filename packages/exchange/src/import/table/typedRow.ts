@@ -7,11 +7,12 @@ import { CONFIRMED_LOW, textFromCell } from '../../export/cells';
 import type { Fault } from '../outcome';
 import { isQuantity, readValue, splitBlows, unitNamed } from '../values';
 import { isSymptom } from './answers';
+import type { Column } from './columns';
 import { type Meaning, meaningOf } from './headings';
 import type { Row } from './rowTime';
 
 /** A value, and how it is to be read. */
-export type ValueCell = Meaning & { text: string };
+export type ValueCell = Meaning & { text: string; time?: Column };
 
 const numberIn = (text: string) => (text ? Number(text.replace(',', '.')) : undefined);
 
