@@ -173,6 +173,8 @@ describe('backup', () => {
     onTestFinished,
   }) => {
     const { store } = await filledDiary(10);
+    // Unlike a plan, this is not fetched until someone asks for it.
+    await store.save([{ ...(await store.list('document'))[0], category: 'finding' }]);
     const server = await startTestServer('PGlite');
     const [first, second] = [0, 1].map(() => createDevice(server.url, scratchFolder()));
     onTestFinished(async () => {
@@ -187,7 +189,7 @@ describe('backup', () => {
     await second.diary.files.sendNow();
 
     expect(await countsIn(second.diary.store)).toEqual(await countsIn(store));
-    expect((await backUp(second.diary.store)).missing).toBeGreaterThan(0);
+    expect((await backUp(second.diary.store)).missing).toBe(1);
     expect((await backUp(second.diary.store, second.diary.files)).missing).toBe(0);
   });
 

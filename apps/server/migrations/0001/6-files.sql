@@ -18,10 +18,12 @@ CREATE FUNCTION check_deleted_file() RETURNS trigger LANGUAGE plpgsql AS $$ BEGI
 END $$;
 
 CREATE TRIGGER check_deleted_file AFTER INSERT ON deletions FOR EACH ROW
-WHEN (NEW.kind IN ('document')) EXECUTE FUNCTION check_deleted_file();
+WHEN (NEW.kind IN ('document', 'medicinePhoto')) EXECUTE FUNCTION check_deleted_file();
 
 CREATE VIEW file_records WITH (security_invoker) AS
-  SELECT user_id, id, mime, size_bytes, sha256 FROM document_records;
+  SELECT user_id, id, mime, size_bytes, sha256 FROM document_records
+  UNION ALL
+  SELECT user_id, id, mime, size_bytes, sha256 FROM medicine_photo_records;
 GRANT SELECT ON file_records TO diary_user;
 
 -- One row, by which an instance knows that it has the same file key as all others.
