@@ -89,7 +89,7 @@ function describeMedicineEntry(
     medicines.find(({ id }) => id === entry.medicineId) ?? {};
   if (entry.kind === 'stockChange') {
     const value = entry.change === 'nextPack' ? undefined : describeAmount(entry.units, form, wording);
-    return { title, value, details: [t(`medicines.stock.change.${entry.change}`)] };
+    return { title, value, details: [t(`stock.change.${entry.change}`)] };
   }
   const value =
     entry.status === 'skipped' ? t('medicines.dose.skipped') : describeAmount(entry.amount, form, wording);

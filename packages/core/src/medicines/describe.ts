@@ -57,10 +57,10 @@ export function describeRegimen(regimen: Regimen, form: MedicineForm, wording: W
 
 /** "28 puffs left · 7 days" */
 export function describeStock({ total, daysLeft }: Outlook, form: MedicineForm, wording: Wording): string {
-  const left = wording.t('medicines.stock.left', { amount: describeAmount(total, form, wording) });
+  const left = wording.t('stock.left', { amount: describeAmount(total, form, wording) });
   return daysLeft === undefined || total === 0
     ? left
-    : `${left} · ${wording.t('medicines.stock.days', { count: daysLeft })}`;
+    : `${left} · ${wording.t('stock.days', { count: daysLeft })}`;
 }
 
 /** The most pressing thing about the stock, if anything is. */

@@ -21,6 +21,7 @@ import * as readings from './messages/readings';
 import * as reminders from './messages/reminders';
 import * as report from './messages/report';
 import * as settings from './messages/settings';
+import * as stock from './messages/stock';
 import * as symptoms from './messages/symptoms';
 import * as trends from './messages/trends';
 import * as welcome from './messages/welcome';
@@ -47,6 +48,7 @@ const subjects = {
   reminders,
   report,
   settings,
+  stock,
   symptoms,
   trends,
   welcome,

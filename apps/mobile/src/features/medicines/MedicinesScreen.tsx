@@ -39,9 +39,7 @@ function MedicineRow({ status: { medicine, regimen, stock, archived, rivals } }:
           {current && <Footnote>{describeStock(current, medicine.form, wording)}</Footnote>}
           {warning && (
             <Text variant="secondary" color="accent" strong>
-              {current?.warning === 'fewDays' && rivals.length === 0
-                ? wording.t('medicines.stock.low')
-                : warning}
+              {current?.warning === 'fewDays' && rivals.length === 0 ? wording.t('stock.low') : warning}
             </Text>
           )}
         </>

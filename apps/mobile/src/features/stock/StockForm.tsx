@@ -42,9 +42,7 @@ function StockForm({ medicine, change, stored, lastPack }: Props) {
   return (
     <FormScreen
       title={t(
-        change === 'counter' || change === 'total'
-          ? `medicines.stock.correct.${change}`
-          : `medicines.stock.change.${change}`,
+        change === 'counter' || change === 'total' ? `stock.correct.${change}` : `stock.change.${change}`,
       )}
       subtitle={medicine.name}
       form={form}
@@ -61,8 +59,8 @@ function StockForm({ medicine, change, stored, lastPack }: Props) {
       {change !== 'nextPack' && (
         <FormNumber
           name="units"
-          label={t(`medicines.stock.units.${change}`)}
-          hint={change === 'counter' ? t('medicines.stock.counterHint') : undefined}
+          label={t(`stock.units.${change}`)}
+          hint={change === 'counter' ? t('stock.counterHint') : undefined}
           range={STOCK_UNITS}
           unit={plainUnit(t(`medicines.unit.${medicine.form}`), 1)}
           hero
@@ -71,11 +69,7 @@ function StockForm({ medicine, change, stored, lastPack }: Props) {
         />
       )}
       {change === 'pack' && (
-        <FormDate
-          name="expiry"
-          label={t('common.optional', { label: t('medicines.stock.expiry') })}
-          optional
-        />
+        <FormDate name="expiry" label={t('common.optional', { label: t('stock.expiry') })} optional />
       )}
       {stored && <FormMoment original={stored} />}
     </FormScreen>

@@ -25,7 +25,7 @@ export function StockWarning({ status: { medicine, stock } }: { status: Medicine
   const startNext = useAction(async () => {
     const change = stockChange(store, medicine, { change: 'nextPack', units: 0 });
     await store.save([change]);
-    offerUndo(t('medicines.stock.change.nextPack'), () => store.remove([change.id]));
+    offerUndo(t('stock.change.nextPack'), () => store.remove([change.id]));
   });
   const warning = stock && describeWarning(stock, medicine.form, wording);
   if (!stock || !warning) return null;
@@ -42,7 +42,7 @@ export function StockWarning({ status: { medicine, stock } }: { status: Medicine
           <Button
             compact
             look="plain"
-            label={t('medicines.stock.startNext')}
+            label={t('stock.startNext')}
             busy={startNext.busy}
             onPress={startNext.run}
           />
@@ -50,7 +50,7 @@ export function StockWarning({ status: { medicine, stock } }: { status: Medicine
           <Button
             compact
             look="plain"
-            label={t('medicines.stock.addPack')}
+            label={t('stock.addPack')}
             onPress={() => openStockForm(medicine.id, 'pack')}
           />
         )
@@ -69,19 +69,17 @@ function Packs({ stock, status }: { stock: Outlook; status: MedicineStatus }) {
     <Column gap="xs">
       <Inline spread wrap>
         <Text variant="title">{amount(total)}</Text>
-        {daysLeft !== undefined && <Text strong>{t('medicines.stock.daysLeft', { count: daysLeft })}</Text>}
+        {daysLeft !== undefined && <Text strong>{t('stock.daysLeft', { count: daysLeft })}</Text>}
       </Inline>
-      {runsOutOn && total > 0 && (
-        <Footnote>{t('medicines.stock.runsOut', { date: format.date(runsOutOn) })}</Footnote>
-      )}
+      {runsOutOn && total > 0 && <Footnote>{t('stock.runsOut', { date: format.date(runsOutOn) })}</Footnote>}
       {(packs.length > 1 || expiry) && (
         <Footnote>
           {packs
             .map((pack, index) => {
               const dated = pack.expiry
-                ? ` · ${t(pack.expiry < today ? 'medicines.stock.expired' : 'medicines.stock.expires', { date: format.date(pack.expiry) })}`
+                ? ` · ${t(pack.expiry < today ? 'stock.expired' : 'stock.expires', { date: format.date(pack.expiry) })}`
                 : '';
-              return `${t(index === 0 ? 'medicines.stock.inUse' : 'medicines.stock.unopened')}: ${amount(pack.left)}${dated}`;
+              return `${t(index === 0 ? 'stock.inUse' : 'stock.unopened')}: ${amount(pack.left)}${dated}`;
             })
             .join('\n')}
         </Footnote>
@@ -95,21 +93,21 @@ export function StockSection({ status }: { status: MedicineStatus }) {
   const { medicine, stock } = status;
   const correction = medicine.form === 'inhaler' ? 'counter' : 'total';
   return (
-    <Section title={t('medicines.stock.title')}>
+    <Section title={t('stock.title')}>
       <StockWarning status={status} />
-      <Card role="region" aria-label={t('medicines.stock.title')}>
-        {stock ? <Packs stock={stock} status={status} /> : <Footnote>{t('medicines.stock.none')}</Footnote>}
+      <Card role="region" aria-label={t('stock.title')}>
+        {stock ? <Packs stock={stock} status={status} /> : <Footnote>{t('stock.none')}</Footnote>}
         <SideBySide>
           <Button
             compact
             look="tinted"
-            label={t('medicines.stock.addPack')}
+            label={t('stock.addPack')}
             onPress={() => openStockForm(medicine.id, 'pack')}
           />
           <Button
             compact
             look="tinted"
-            label={t(`medicines.stock.correct.${correction}`)}
+            label={t(`stock.correct.${correction}`)}
             onPress={() => openStockForm(medicine.id, correction)}
           />
         </SideBySide>

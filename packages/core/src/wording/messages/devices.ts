@@ -7,7 +7,6 @@ export const en = {
   supported:
     'The app speaks to the Vitalograph Lung Monitor BT Smart, Xiaomi scales, BerryMed oximeters, and to spirometers, scales and oximeters that follow the Bluetooth standards. Values from any other device can be typed in.',
   pair: 'Pair new device',
-  nearby: 'Devices nearby',
   searching: 'Searching … Switch your device on and keep it close.',
   searchAgain: 'Search for devices',
   simulatedTitle: 'Simulated devices',
@@ -109,7 +108,6 @@ export const de: typeof en = {
   supported:
     'Die App verbindet sich mit dem Vitalograph Lung Monitor BT Smart, Waagen von Xiaomi, Oximetern von BerryMed sowie mit Spirometern, Waagen und Oximetern, die den Bluetooth-Standards folgen. Werte anderer Geräte können Sie eintippen.',
   pair: 'Neues Gerät koppeln',
-  nearby: 'Geräte in der Nähe',
   searching: 'Suche läuft … Schalten Sie Ihr Gerät ein und halten Sie es in der Nähe.',
   searchAgain: 'Geräte suchen',
   simulatedTitle: 'Simulierte Geräte',

@@ -92,7 +92,7 @@ function MedicineForm({ stored, product }: Props) {
       ? t('catalog.packSizes', { sizes: product.packSizes.join(', ') })
       : undefined;
 
-  const expiryField = <FormDate name="expiry" label={t('medicines.stock.expiry')} optional />;
+  const expiryField = <FormDate name="expiry" label={t('stock.expiry')} optional />;
 
   /** A tablet must not inherit an inhaler's "2, twice a day". Times that the person has changed stay. */
   function onFormChosen(chosen: Values['form']) {
