@@ -10,7 +10,7 @@ import { HEAD_BYTES, isAppleExport } from './apple/scan';
 import type { ImportContext } from './outcome';
 import { readCsv } from './table/csv';
 import { type Choices, type Preview, readTables } from './table/readTables';
-import { type Sheet, tableIn } from './table/sheet';
+import { type Sheet, tablesIn } from './table/sheet';
 import { isWorkbook, readWorkbook } from './table/workbook';
 
 /** The file has been read. Nothing is stored. */
@@ -29,7 +29,9 @@ async function openApple(pieces: Pieces, context: ImportContext): Promise<Opened
 }
 
 function openSheets(sheets: Sheet[], context: ImportContext): OpenedImport {
-  const tables = sheets.map((sheet) => tableIn(sheets.length > 1 ? sheet : { ...sheet, name: undefined }));
+  const tables = sheets.flatMap((sheet) =>
+    tablesIn(sheets.length > 1 ? sheet : { ...sheet, name: undefined }),
+  );
   if (tables.every(({ rows }) => rows.length === 0)) throw new Refusal({ cause: 'empty' });
   return (choices = {}) => readTables(tables, choices, context);
 }

@@ -1,10 +1,10 @@
 /** Guesses what each column holds, from its heading and from what stands in it. */
-import { measures } from '@asthma-diary/core/readings/measures';
+import { measures, readingTypes } from '@asthma-diary/core/readings/measures';
 import { parseDecimal } from '@asthma-diary/core/readings/typedValue';
 import { median } from 'd3-array';
 import { readDate, readTime } from '../times';
-import { contentOfCell, isQuantity, plainNumber, splitNumber, unitsOf } from '../values';
-import { type Meaning, meaningOf, plainWords, relieverNamed } from './headings';
+import { contentOfCell, isQuantity, plainNumber, splitNumber, unitNamed, unitsOf } from '../values';
+import { type Meaning, meaningOf, measureNamed, plainWords, relieverNamed } from './headings';
 import type { Table } from './sheet';
 
 export interface Column extends Meaning {
@@ -59,7 +59,7 @@ function guess(heading: string, samples: string[], hasHeadings: boolean): Meanin
   if (named.role && !unnamed) return named;
   if (named.role)
     return named.unit || looksLikePeakFlow(samples, measures.pef.childMin) ? named : { role: 'ignore' };
-  if (hasHeadings) return { role: 'ignore' };
+  if (hasHeadings || mostly(samples, measureNamed)) return { role: 'ignore' };
   // Without a heading, only values that can be nothing else are taken for peak flow.
   if (looksLikePeakFlow(samples, 200)) return { role: 'pef' };
   return { role: mostly(samples, (cell) => /[a-z]{4}/i.test(cell)) ? 'note' : 'ignore' };
@@ -86,6 +86,38 @@ export function ownTimeOf(value: Column, columns: Column[]): Column | undefined 
   return first?.role === 'time'
     ? clocks.findLast(({ index }) => index < value.index)
     : clocks.find(({ index }) => index > value.index);
+}
+
+const MAX_TYPE_LENGTH = 60;
+
+/** Where no heading names a measure, a column's cells may: then each row holds one value, whatever the headings say. */
+function findTypesByContent(columns: Column[]): void {
+  if (
+    columns.some(
+      ({ name, role, part, reliever }) => measureNamed(name) || (role === 'pef' && (part ?? reliever)),
+    )
+  )
+    return;
+  const open = columns.filter(({ role }) =>
+    ['ignore', 'pef', 'reliever', 'type', 'value', 'person'].includes(role),
+  );
+  // A remark that mentions a spray, or now and then a measure, does not make its column one of types.
+  const namesReading = (cell: string) =>
+    cell.length < MAX_TYPE_LENGTH && readingTypes.some((type) => type === measureNamed(cell)?.role);
+  const fullest = Math.max(0, ...open.map(({ samples }) => samples.length));
+  const type = open.find(({ samples }) => samples.length * 2 > fullest && samples.some(namesReading));
+  const numbers = open.filter(({ samples }) => mostly(samples, (cell) => splitNumber(cell).digits));
+  const value =
+    open.find(({ role }) => role === 'value') ??
+    numbers.find(({ index }) => type && index > type.index) ??
+    numbers[0];
+  if (!type || !value) return;
+  const isUnit = (cell: string) => readingTypes.some((measure) => unitNamed(measure, cell));
+  for (const column of open) {
+    if (column === type || column === value) column.role = column === type ? 'type' : 'value';
+    else if (column.role === 'ignore' && column.samples.some(isUnit)) column.role = 'unit';
+    else if (column.role !== 'reliever' && column.role !== 'person') column.role = 'ignore';
+  }
 }
 
 const DATE_PARTS = ['year', 'month', 'day'];
@@ -129,6 +161,7 @@ export function guessColumns(table: Table): Column[] {
     const name = isUnique ? heading : heading ? `${heading} (${letterOf(index)})` : letterOf(index);
     return { ...guess(heading, samples, hasHeadings), name, index, samples };
   });
+  findTypesByContent(columns);
   reconcile(columns);
   return columns;
 }

@@ -125,3 +125,9 @@ export function meaningOf(heading: string): (Meaning & { unnamed?: boolean }) | 
   if (role !== 'spo2' && /%|percent|prozent/.test(words)) return { role: 'ignore' };
   return { role, ...when, unit: unitIn(role, heading) };
 }
+
+/** The measure that a heading, or a cell in a column of types, names outright. */
+export function measureNamed(text: string): Meaning | undefined {
+  const meaning = meaningOf(text);
+  return meaning && !meaning.unnamed && isQuantity(meaning.role) ? meaning : undefined;
+}

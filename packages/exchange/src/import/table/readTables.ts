@@ -9,9 +9,9 @@ import { createCollector, setOfBlows } from '../entries';
 import { type Fault, type ImportContext, isFault, type Outcome, type Place } from '../outcome';
 import { type DateOrder, dateOrders } from '../times';
 import { type Column, guessColumns, typicalNumber, unitByMagnitude } from './columns';
-import type { Meaning } from './headings';
+import { type Meaning, measureNamed } from './headings';
 import { rowReader } from './rowEntries';
-import { datedRows, dateOfRow, type Row } from './rowTime';
+import { cellIn, datedRows, dateOfRow, type Row } from './rowTime';
 import type { Table } from './sheet';
 
 export interface Choices {
@@ -47,6 +47,9 @@ interface Part {
   rows: Row[];
 }
 
+const placeOf = ({ sheet, isTurned }: Table, row: Row): Place =>
+  isTurned ? { label: [sheet, row.dateText].filter(Boolean).join(', ') } : { row: row.number, sheet };
+
 function columnsOf(table: Table, { columns = {} }: Choices): Column[] {
   return guessColumns(table).map((guessed) => {
     const { name, index, samples } = guessed;
@@ -70,17 +73,29 @@ function settleDateOrder(parts: Part[]): DateOrder | Question {
   return {
     about: 'dateOrder',
     text: row.dateText,
-    place: { row: row.number, sheet: table.sheet },
+    place: placeOf(table, row),
     meanings: candidates.map((order) => [order, meanings[order] ?? '']),
   };
 }
 
-function weightQuestion({ columns }: Part, usual: WeightUnit): Question | undefined {
-  if (columns.some(({ role }) => role === 'unit')) return undefined;
-  const bare = columns.find(({ role, unit }) => role === 'weight' && !unit);
-  const typical = bare && typicalNumber(bare.samples);
+/** The weights whose unit stands neither in a heading nor in their row. */
+function bareWeights({ columns, rows }: Part): string[] {
+  const column = columns.find(({ role, unit }) => role === 'weight' && !unit);
+  const types = new Set(rows.map(({ text }) => text('type')));
+  const bareTypes = [...types].filter(
+    (type) => measureNamed(type)?.role === 'weight' && !measureNamed(type)?.unit,
+  );
+  return rows
+    .filter(({ text }) => !text('unit'))
+    .map(({ cells, text }) => (bareTypes.includes(text('type')) ? text('value') : cellIn(cells, column)))
+    .filter(Boolean);
+}
+
+function weightQuestion(part: Part, usual: WeightUnit): Question | undefined {
+  const weights = bareWeights(part);
+  const typical = typicalNumber(weights);
   const isOpen = typical !== undefined && (usual === 'lb' || typical > SURELY_KILOGRAMS);
-  return isOpen ? { about: 'weightUnit', text: bare?.samples[0] ?? '' } : undefined;
+  return isOpen ? { about: 'weightUnit', text: weights[0] ?? '' } : undefined;
 }
 
 /** A meter's log has a row for each blow. */
@@ -129,7 +144,7 @@ function collect(
     const read = rowReader(columns, context);
     for (const row of rows) {
       if (nameIn(row) && nameIn(row) !== person) continue;
-      const place = { row: row.number, sheet };
+      const place = placeOf(table, row);
       const date = mendOverflow(row, columns) ?? dateOfRow(row, order);
       const { entries, faults } = isFault(date) ? { entries: [], faults: [date] } : read(row, date);
       for (const fault of faults) collector.skip({ ...fault, place });
@@ -158,7 +173,8 @@ export function readTables(tables: Table[], choices: Choices, context: ImportCon
 
   const all = parts.flatMap(({ columns }) => columns);
   for (const column of all)
-    if (column.role === 'weight') column.unit ??= choices.weightUnit ?? (weight ? undefined : 'kg');
+    if (column.role === 'weight' || column.role === 'value')
+      column.unit ??= choices.weightUnit ?? (weight ? undefined : 'kg');
   const columns = [...new Map(all.map((column) => [column.name, column])).values()];
   const personName = names.length > 1 ? choices.person : names[0];
   if (questions.some(({ about }) => !choices[about])) return { entries: [], skipped: [], questions, columns };

@@ -31,6 +31,7 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
     ({ part }) => part === 'evening',
     ({ reliever }) => reliever === 'after',
   ).map((column) => ({ ...column, time: ownTimeOf(column, columns) }));
+  const bareWeightUnit = having((role) => role === 'value')[0]?.unit;
   const isOurOwn = having((role) => role === 'offset').length > 0;
 
   function valueCells(row: Row): ValueCell[] {
@@ -105,12 +106,15 @@ export function rowReader(columns: Column[], { now, person }: ImportContext) {
 
     const cells = valueCells(row);
     const typedAt = row.text('type') ? momentOf({}) : undefined;
-    const typed = typedAt && accepted<ImportedEntry | ValueCell>(readTypedRow(row, typedAt));
+    const typed = typedAt && accepted<ImportedEntry | ValueCell>(readTypedRow(row, typedAt, bareWeightUnit));
     if (typed && 'kind' in typed) entries.set(`${typed.kind} ${keyOf({})}`, typed);
     else if (typed) cells.unshift(typed);
     for (const cell of cells) {
-      if (isQuantity(cell.role)) addValue(cell.role, cell);
-      else addAnswer(cell);
+      // A column of units speaks for a lone column of values. If it does not fit, the value is something else.
+      const unit = valueColumns.length === 1 && !row.text('type') && row.text('unit');
+      if (!isQuantity(cell.role)) addAnswer(cell);
+      else if (unit && !unitNamed(cell.role, unit)) accepted({ reason: 'unknownUnit', text: unit });
+      else addValue(cell.role, cell);
     }
 
     const note = noteOf(row);

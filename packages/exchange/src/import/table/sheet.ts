@@ -1,5 +1,6 @@
 /** Finds the table in a sheet, below any titles and with headings of one or two rows. */
 import { greatestIndex, max, range } from 'd3-array';
+import { limits } from '../../problems';
 import { readDate } from '../times';
 import { meaningOf, plainWords } from './headings';
 
@@ -13,6 +14,8 @@ export interface Sheet {
 
 export interface Table {
   sheet?: string;
+  /** Its rows were the sheet's columns. */
+  isTurned?: boolean;
   /** Empty where the file has none. */
   headings: string[];
   rows: { number: number; cells: string[] }[];
@@ -65,7 +68,7 @@ function findHeadings(rows: string[][]): { headings: string[]; firstRow: number 
   return { headings: own, firstRow: best + 1 };
 }
 
-export function tableIn({ name, rows, isSplitAtCommas }: Sheet): Table {
+function tableIn({ name, rows, isSplitAtCommas }: Sheet): Table {
   const { headings, firstRow } = findHeadings(rows);
   const spelled = (cells: string[]) => cells.map(plainWords).join();
   const headRows = rows.slice(0, firstRow);
@@ -78,4 +81,39 @@ export function tableIn({ name, rows, isSplitAtCommas }: Sheet): Table {
   const widest = max(body, ({ cells }) => cells.length) ?? 0;
   const width = (isSplitAtCommas && headings.length) || Math.max(headings.length, widest);
   return { sheet: name, headings: range(width).map((column) => headings[column] ?? ''), rows: body };
+}
+
+const datesIn = (cells: string[]) => cells.filter((cell) => readDate(cell)).length;
+
+/** Paper forms have the days side by side, a line for each measure, and one such block for each week. */
+function turnedTables({ name, rows }: Sheet): Table[] {
+  const isRowOfDays = (cells: string[], least: number) =>
+    !readDate(cells[0] ?? '') && datesIn(cells) >= least;
+  const first = rows.slice(0, HEADER_ROWS).findIndex((cells) => isRowOfDays(cells, 2));
+  const below = rows[first + 1] ?? [];
+  if (
+    first < 0 ||
+    datesIn(below) > 0 ||
+    headerScore(below) > 1 ||
+    !rows.slice(first + 1, first + 4).some((cells) => isData(cells) && meaningOf(cells[0] ?? ''))
+  )
+    return [];
+  const starts = range(first, rows.length).filter((index) => isRowOfDays(rows[index] ?? [], 1));
+  return starts.map((start, block) => {
+    const lines = rows
+      .slice(start, starts[block + 1])
+      .filter((cells) => cells.length > 0)
+      .slice(0, limits.columns);
+    const days = range(1, max(lines, (cells) => cells.length) ?? 0).map((number) => ({
+      number,
+      cells: lines.map((cells) => cells[number] ?? ''),
+    }));
+    const headings = lines.map(([label = '']) => label);
+    return { sheet: name, isTurned: true, headings, rows: days.filter(({ cells }) => cells.some(Boolean)) };
+  });
+}
+
+export function tablesIn(sheet: Sheet): Table[] {
+  const turned = turnedTables(sheet);
+  return turned.length > 0 ? turned : [tableIn(sheet)];
 }

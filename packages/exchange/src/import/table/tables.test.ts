@@ -60,6 +60,13 @@ test.each([
     'Datum;Früh;Mittags;Abends\n2.4.26;400;410;420',
     ['pef 400 morning', 'pef 410', 'pef 420 evening'],
   ],
+  [
+    'types under any heading',
+    'timestamp,measurement,qty,in\n2026-04-02,Peak Flow,410,L/min\n2026-04-02,Weight,160,lbs\n2026-04-02,FEV1,3100,ml',
+    ['pef 410', 'weight 72.6', 'fev1 3.1'],
+  ],
+  ['a remark that names a measure', 'Datum;Morgens;Sonstiges\n2.4.26;200;Gewicht ok', ['pef 200 morning']],
+  ['a medicine beside the value', 'Date,Value,Medication\n2026-04-02,400,Salbutamol', ['pef 400']],
   ['no headings', '2026-04-02,400,felt fine', ['pef 400']],
   ['headings that repeat', 'Date,PEF\n2026-04-02,400\n\nDate,PEF\n2026-04-02,410', ['pef 400', 'pef 410']],
   ['midnight for a plain date', 'Date,PEF\n2026-04-02 00:00:00,400', ['pef 400']],
@@ -106,6 +113,23 @@ test.each([
   expect(linesOf(await read(file))).toEqual([`${DAY}T07:10:00 pef 400`, `${DAY}T13:00:00 pef 410`]),
 );
 
+test('a value in another unit than its column allows is not taken for that measure', async () => {
+  const preview = await read(`Date,Value,Unit\n${DAY},410,L/min\n${DAY},160,lbs`);
+  expect([linesOf(preview), skipsOf(preview)]).toEqual([[`${DAY} pef 410`], ['3 unknownUnit']]);
+});
+
+test('days may stand side by side, week below week', async () => {
+  const preview = await read(
+    'Tagebuch\nDatum;1.4.26;2.4.26\nPEF morgens;400;4100\nHübe;;2\n\nDatum;8.4.26\nPEF morgens;420',
+  );
+  expect(linesOf(preview)).toEqual([
+    '2026-04-01 pef 400 morning',
+    `${DAY} puffs 2`,
+    '2026-04-08 pef 420 morning',
+  ]);
+  expect(skipsOf(preview)).toEqual(['2.4.26 outOfRange']);
+});
+
 test('each row that is not taken has its reason, and costs no other', async () => {
   const preview = await read(
     `Date,Time,PEF,Weight\n31.02.2026,,400\n,,400\n${DAY},25:00,400\n2031-01-01,,400\n${DAY},,4OO,70\n${DAY},,400,72,5\n${DAY},7:00,400\n${DAY},7:00,400\n${DAY},,-400`,
@@ -139,6 +163,9 @@ describe('questions', () => {
 
   test('a weight without a unit is asked about where it could be either', async () => {
     const heavy = `Date,Weight\n${DAY},160.2`;
+    const typed = `Date,What,Value\n${DAY},Weight,160.2`;
+    expect(await asked(typed)).toEqual(['weightUnit']);
+    expect(linesOf(await read(typed, { weightUnit: 'lb' }))).toEqual([`${DAY} weight 72.7`]);
     expect(await asked(heavy)).toEqual(['weightUnit']);
     expect(await asked(`Date,Weight\n${DAY},72`, { weightUnit: 'lb' })).toEqual(['weightUnit']);
     expect(linesOf(await read(heavy, { weightUnit: 'lb' }))).toEqual([`${DAY} weight 72.7`]);

@@ -17,7 +17,11 @@ export type ValueCell = Meaning & { text: string; time?: Column };
 const numberIn = (text: string) => (text ? Number(text.replace(',', '.')) : undefined);
 
 /** Either a whole entry, or a cell like those of any other table. */
-export function readTypedRow({ text: textOf }: Row, moment: Moment): ImportedEntry | ValueCell | Fault {
+export function readTypedRow(
+  { text: textOf }: Row,
+  moment: Moment,
+  weightUnit?: string,
+): ImportedEntry | ValueCell | Fault {
   const [type, text, detail] = [textOf('type'), textOf('value'), textOf('detail')];
   // Its answers stand in columns of their own.
   if (type === 'symptoms') return { kind: 'symptoms', ...moment };
@@ -35,7 +39,9 @@ export function readTypedRow({ text: textOf }: Row, moment: Moment): ImportedEnt
   if (meaning && isSymptom(meaning.role)) return { ...meaning, text };
   if (!meaning || meaning.unnamed || !isQuantity(meaning.role)) return { reason: 'unknownType', text: type };
   const { role } = meaning;
-  const unit = textOf('unit') ? unitNamed(role, textOf('unit')) : meaning.unit;
+  const unit = textOf('unit')
+    ? unitNamed(role, textOf('unit'))
+    : (meaning.unit ?? (role === 'weight' ? weightUnit : undefined));
   if (textOf('unit') && !unit) return { reason: 'unknownUnit', text: textOf('unit') };
   // If someone has corrected the value and left the blows alone, the value stands.
   const blows = splitBlows(textOf('blows')).map((blow) => Number(readValue(role, blow, unit)));
