@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { beginDiary } from '@asthma-diary/client/diary/beginDiary';
 import { addDocument } from '@asthma-diary/client/documents/documents';
 import { countUnsentFiles, readFile } from '@asthma-diary/client/files/localFiles';
+import { loadPhotos, setPhoto } from '@asthma-diary/client/medicines/photos';
+import { inhalerPictures } from '@asthma-diary/core/sample/inhalerPictures';
 import { documentOf, pdfOf } from '@asthma-diary/server/testing/files';
 import { PASSWORD, scratchFolder, startTestServer } from '@asthma-diary/server/testing/server';
 import { expect, test } from 'vitest';
@@ -64,5 +66,38 @@ test('files move into an account, plans reach every device, and a server that lo
     expect(await device.diary.store.query('SELECT id FROM file_parts', [])).toEqual([]);
     await device.quit();
   }
+  await server.stop();
+});
+
+test('a medicine’s photo reaches every device, and its bytes go with the medicine', async () => {
+  const server = await startTestServer('PGlite');
+  const [first, second] = [0, 1].map(() => createDevice(server.url, scratchFolder()));
+  const credentials = { email: `${randomUUID()}@example.org`, password: PASSWORD, device: 'Test' };
+  await first.accounts.signUp(credentials);
+  const { store, signIn } = first.diary;
+  const medicine = {
+    kind: 'medicine',
+    id: randomUUID(),
+    personId: await beginDiary(store, {}),
+    name: 'A',
+    form: 'inhaler',
+  };
+  await store.save([medicine]);
+  const bytes = new Uint8Array(Buffer.from(inhalerPictures[0], 'base64'));
+  await setPhoto(store, medicine, {
+    bytes,
+    facts: { mime: 'image/png', sizeBytes: bytes.length, sha256: await checksum(bytes) },
+  });
+  await first.diary.files.sendNow();
+
+  await second.accounts.signIn(credentials, { askToJoin: async () => false });
+  await second.diary.files.sendNow();
+  const photo = (await loadPhotos(second.diary.store, medicine.personId)).get(medicine.id);
+  expect(await readFile(second.diary.store.query, photo)).toEqual(bytes);
+
+  await second.diary.store.remove([medicine.id]);
+  await second.diary.files.sendNow();
+  expect(await server.files.storage.list(signIn.accountId)).toEqual([]);
+  for (const device of [first, second]) await device.quit();
   await server.stop();
 });
