@@ -5,13 +5,16 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { appFolder, expo, root } from './run.js';
 
+/** Each is declared once: Google Play refuses a permission with two limits. */
 const ANDROID_PERMISSIONS = [
   'INTERNET',
   'ACCESS_NETWORK_STATE', // to sync on reconnecting
   'ACCESS_COARSE_LOCATION', // pollen
   'CAMERA', // photos and pack codes
-  'BLUETOOTH', // this and the next up to Android 11
-  'BLUETOOTH_ADMIN',
+  'WRITE_EXTERNAL_STORAGE up to API 28', // the image picker's camera
+  'ACCESS_FINE_LOCATION up to API 30', // a Bluetooth scan
+  'BLUETOOTH up to API 30',
+  'BLUETOOTH_ADMIN up to API 30',
   'BLUETOOTH_SCAN',
   'BLUETOOTH_CONNECT',
   'POST_NOTIFICATIONS',
@@ -27,6 +30,7 @@ const IOS_USAGE_TEXTS = [
   'NSCameraUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription', // never asked for, but expo-location links Core Motion
 ];
 /** Asked for by the development client, whose build phase removes it from release builds. */
 const IOS_DEVELOPMENT_ONLY = ['NSLocalNetworkUsageDescription'];
@@ -53,6 +57,9 @@ const permissionsIn = (manifest) =>
     ...manifest.replace(/<!--.*?-->/gs, '').matchAll(/<uses-permission[^>]*android:name="([^"]+)"[^>]*>/g),
   ].map(([tag, name]) => ({
     name,
+    // Gradle merges elements that have the same tag and name.
+    key: `${tag.split(/\s/)[0]} ${name}`,
+    limit: tag.match(/android:maxSdkVersion="(\d+)"/)?.[1],
     removed: tag.includes('tools:node="remove"'),
   }));
 
@@ -68,11 +75,11 @@ function checkAndroid() {
   const manifest = readFileSync(join(appFolder, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
   const own = permissionsIn(manifest);
   const fromLibraries = libraryManifests().flatMap((path) => permissionsIn(readFileSync(path, 'utf8')));
-  const removed = own.filter((permission) => permission.removed).map(({ name }) => name);
-  const asked = new Set(
-    [...own, ...fromLibraries].map(({ name }) => name).filter((name) => !removed.includes(name)),
-  );
-  assert.deepEqual([...asked].sort(), [...ANDROID_PERMISSIONS].sort());
+  const merged = new Map([...fromLibraries, ...own].map((permission) => [permission.key, permission]));
+  const asked = [...merged.values()]
+    .filter(({ removed }) => !removed)
+    .map(({ name, limit }) => (limit ? `${name} up to API ${limit}` : name));
+  assert.deepEqual(asked.sort(), [...ANDROID_PERMISSIONS].sort());
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(readFileSync(join(appFolder, 'android/gradle.properties'), 'utf8'), /useSQLCipher=true/);
 }
@@ -83,7 +90,9 @@ function checkIos() {
     ios,
     String(readdirSync(ios).find((name) => existsSync(join(ios, name, 'Info.plist')))),
   );
-  const texts = readFileSync(join(target, 'Info.plist'), 'utf8').match(/NS\w+UsageDescription/g) ?? [];
+  const info = readFileSync(join(target, 'Info.plist'), 'utf8');
+  assert.match(info, /UIApplicationSceneManifest/);
+  const texts = info.match(/NS\w+UsageDescription/g) ?? [];
   assert.deepEqual(
     texts.filter((key) => !IOS_DEVELOPMENT_ONLY.includes(key)).sort(),
     [...IOS_USAGE_TEXTS].sort(),

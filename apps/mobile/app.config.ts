@@ -64,25 +64,28 @@ const config: ExpoConfig = {
       backgroundColor: ACCENT,
     },
     allowBackup: false,
+    // Android gives no push token without Firebase's settings.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template and libraries ask for these; the app uses none. `npm run check:native` holds the list.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
-      'android.permission.ACCESS_FINE_LOCATION',
     ],
   },
   // Without an Expo project the app asks for no push token, and pollen alerts are local notifications.
   extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
   web: { output: 'single' },
   plugins: [
+    './plugins/withAndroidLimits',
+    // Built with Xcode 27, an app without scenes is ended at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
-    ['expo-notifications', { icon: './assets/notification.png', color: ACCENT }],
+    ['expo-notifications', { icon: './assets/notification.png', color: ACCENT, defaultChannel: 'reminders' }],
     [
       'expo-splash-screen',
       {
@@ -98,7 +101,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: texts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for. The library links Core Motion, and Apple refuses such an upload without a text.
+        motionUsagePermission: texts.NSMotionUsageDescription,
       },
     ],
     [
@@ -120,11 +124,7 @@ const config: ExpoConfig = {
     'expo-iap',
     [
       'react-native-ble-plx',
-      // Up to Android 11 a scan needs fine location, which this plugin declares for those versions alone.
-      {
-        neverForLocation: true,
-        bluetoothAlwaysPermission: texts.NSBluetoothAlwaysUsageDescription,
-      },
+      { neverForLocation: true, bluetoothAlwaysPermission: texts.NSBluetoothAlwaysUsageDescription },
     ],
     './plugins/withoutIosBackup',
   ],
