@@ -85,3 +85,27 @@ test('a link passes bytes both ways, reports its loss, and is closed with its se
   session.abort();
   expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('scale');
 });
+
+test.each([
+  ['the device is heard', (hear) => hear(null, { id: 'scale' })],
+  ['it stays unheard for 15 s', () => jest.advanceTimersByTime(15_000)],
+  ['scanning fails', (hear) => hear({ errorCode: 601 })],
+])('Android scans first, and connects once %s', async (_, happen) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.useFakeTimers();
+  manager.startDeviceScan = jest.fn(async () => {});
+  manager.stopDeviceScan = jest.fn(async () => {});
+  manager.connectToDevice = jest.fn(() => new Promise(() => {}));
+  void bluetooth.connect('scale', {}, () => {}, new AbortController().signal);
+  await jest.advanceTimersByTimeAsync(0);
+  const [, , hear] = manager.startDeviceScan.mock.lastCall;
+  hear(null, { id: 'other' });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(manager.connectToDevice).not.toHaveBeenCalled();
+
+  happen(hear);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(manager.stopDeviceScan).toHaveBeenCalledTimes(1);
+  expect(manager.connectToDevice).toHaveBeenCalledWith('scale');
+  jest.useRealTimers();
+});

@@ -12,6 +12,8 @@ import { type BleError, BleErrorCode, BleManager, type Device, ScanMode, State }
 /** Subscribing returns before the device knows of it, and a write straight after could overtake it. */
 const SUBSCRIBING_MS = 300;
 const ANDROID_12 = 31;
+/** Half of a measurement's patience. A device that is not heard may still be reached, if it is bonded. */
+const HEARING_MS = 15_000;
 
 /** The library keeps one instance. It is made late, because on iOS making it asks for the permission. */
 const manager = () => new BleManager();
@@ -71,6 +73,21 @@ const scan = (onHeard: (advertisement: Advertisement) => void, signal: AbortSign
       .catch((error) => reject(refusal(error)));
   });
 
+/**
+ * Android forgets whether an address is public or random when Bluetooth restarts, and then cannot reach a device
+ * with a random one until a scan has heard it.
+ */
+async function waitToHear(id: string, signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return;
+  const hearing = new AbortController();
+  const stop = () => hearing.abort();
+  const timer = setTimeout(stop, HEARING_MS);
+  signal.addEventListener('abort', stop);
+  // Connecting may work where scanning does not, and names its own problem.
+  await scan((heard) => heard.id === id && stop(), hearing.signal).catch(stop);
+  clearTimeout(timer);
+}
+
 /** A device cannot be connected again until its last connection has ended. */
 let disconnecting: Promise<unknown> | undefined;
 
@@ -88,6 +105,7 @@ export const bluetooth: Bluetooth = {
 
   async connect(id, _sought, onLost, signal) {
     await disconnecting;
+    if (Platform.OS === 'android') await waitToHear(id, signal);
     if (signal.aborted) throw new DeviceError('notFound');
     signal.addEventListener('abort', () => {
       // This also gives up an attempt to connect. It fails if there is nothing to end.

@@ -3,6 +3,8 @@ import { pathOf } from '@asthma-diary/client/reminders/respond';
 import { createScheduler } from '@asthma-diary/client/reminders/scheduler';
 import { EMPTY_PLAN, planNotifications } from '@asthma-diary/core/reminders/plan';
 import { createWording } from '@asthma-diary/core/wording/wording';
+import { reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
 import * as System from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { notifications } from './notifications';
@@ -10,7 +12,9 @@ import { notifications } from './notifications';
 const mockPhone = { pending: new Map(), shown: [], lastResponse: null, permission: {}, exact: true };
 const mockOpenAlarmSetting = jest.fn();
 
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }]) }));
 jest.mock('expo', () => ({
+  reloadAppAsync: jest.fn(),
   requireOptionalNativeModule: () => ({
     areAllowed: () => mockPhone.exact,
     openSetting: () => mockOpenAlarmSetting(),
@@ -87,6 +91,23 @@ test.each([
     expect(opened).toEqual([['open', '/reading?type=pef']]);
   },
 );
+
+test('a button pressed after a flight is answered once, after the reload for the new time zone', async () => {
+  await createScheduler(notifications).apply(measurement);
+  const [request] = mockPhone.pending.values();
+  mockPhone.lastResponse = { actionIdentifier: 'snooze', notification: { request } };
+  const listener = jest.fn();
+
+  jest.useFakeTimers();
+  getCalendars.mockReturnValueOnce([{ timeZone: 'America/New_York' }]);
+  notifications.onResponse(listener);
+  jest.runAllTimers();
+  jest.useRealTimers();
+  expect([listener.mock.calls.length, reloadAppAsync.mock.calls.length]).toEqual([0, 1]);
+
+  for (const _start of [1, 2]) notifications.onResponse(listener);
+  expect(listener.mock.calls).toEqual([[{ ...request.content.data, action: 'snooze' }]]);
+});
 
 test('an unchanged plan schedules nothing again, and a taken dose is cancelled and taken off the screen', async () => {
   const scheduler = createScheduler(notifications);

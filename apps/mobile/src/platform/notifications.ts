@@ -2,6 +2,7 @@
 import type { Notifications } from '@asthma-diary/client/reminders/notifications';
 import {
   buttonsByTarget,
+  type NotificationResponse,
   type Payload,
   type PlannedNotification,
   payloadSchema,
@@ -9,6 +10,7 @@ import {
 import { requireOptionalNativeModule } from 'expo';
 import * as System from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { carryOverReload, hasZoneChanged, takeCarriedOver } from './timeZone';
 
 const CHANNEL_ID = 'reminders';
 
@@ -111,8 +113,11 @@ export const notifications: Notifications = {
       // Android leaves a notification on screen when one of its buttons is pressed.
       void System.dismissNotificationAsync(response.notification.request.identifier);
       const pressed = response.actionIdentifier;
-      listener({ ...payload.data, action: pressed === 'taken' || pressed === 'snooze' ? pressed : 'open' });
+      const action = pressed === 'taken' || pressed === 'snooze' ? pressed : 'open';
+      (hasZoneChanged() ? carryOverReload : listener)({ ...payload.data, action });
     }
+    const carried = takeCarriedOver() as NotificationResponse | undefined;
+    if (carried) listener(carried);
     const subscription = System.addNotificationResponseReceivedListener(tell);
     tell(System.getLastNotificationResponse());
     return () => subscription.remove();

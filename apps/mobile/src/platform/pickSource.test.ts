@@ -2,6 +2,7 @@ import { openImport } from '@asthma-diary/exchange/import/openImport';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { zipSync } from 'fflate';
+import { Platform } from 'react-native';
 import { pickSource } from './pickSource';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -21,4 +22,18 @@ test('a picked zip is read in pieces, although the phone’s TextDecoder knows o
   source.discard();
   expect(preview().entries).toMatchObject([{ value: 420, note: 'Erkältung – 5 €' }]);
   expect(file.exists).toBe(false);
+});
+
+test('on Android the app makes the copy itself, and never removes the person’s own file', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const original = new File(Paths.document, 'backup.zip');
+  original.create();
+  original.write(Uint8Array.of(1, 2, 3));
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: original.uri, name: 'backup.zip' }] });
+
+  const source = await pickSource();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
+  expect([source.size, ...(await source.read(1, 2))]).toEqual([3, 2, 3]);
+  source.discard();
+  expect(original.exists).toBe(true);
 });

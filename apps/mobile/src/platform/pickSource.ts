@@ -2,6 +2,8 @@
 import type { Source } from '@asthma-diary/exchange/bytes/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { passingFile } from './shownFiles';
 
 export interface PickedSource extends Source {
   name: string;
@@ -9,11 +11,19 @@ export interface PickedSource extends Source {
   discard(): void;
 }
 
+async function copyOf(uri: string): Promise<File> {
+  const copy = passingFile('picked');
+  await new File(uri).copy(copy);
+  return copy;
+}
+
 /** Any type is offered, since apps and cloud drives label CSV files in many ways. */
 export async function pickSource(): Promise<PickedSource | undefined> {
-  const picked = (await getDocumentAsync()).assets?.[0];
+  // Android's picker copies on the main thread, and the system ends an app that holds that for 5 seconds.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];
   if (!picked) return undefined;
-  const file = new File(picked.uri);
+  const file = copyToCacheDirectory ? new File(picked.uri) : await copyOf(picked.uri);
   const handle = file.open(FileMode.ReadOnly);
   return {
     name: picked.name,

@@ -7,6 +7,12 @@ export const serverUrl = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhos
 /** The phone's own name is often its owner's, so it is not sent. */
 export const deviceName = Platform.OS === 'ios' ? (Platform.isPad ? 'iPad' : 'iPhone') : 'Android';
 
+/** Android also reports each change of signal strength, which is no reason to call the server. */
 export function onConnectionChange(listener: () => void): void {
-  addNetworkStateListener(listener);
+  let last: string | undefined;
+  addNetworkStateListener(({ type, isInternetReachable }) => {
+    const connection = `${type} ${isInternetReachable}`;
+    if (connection !== last) listener();
+    last = connection;
+  });
 }

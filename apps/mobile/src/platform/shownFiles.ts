@@ -10,9 +10,15 @@ export function removeShownFiles(): void {
   if (folder().exists) folder().delete();
 }
 
+/** It does not exist yet. */
+export function passingFile(ending: string): File {
+  folder().create({ idempotent: true });
+  return new File(folder(), `${randomUUID()}.${ending}`);
+}
+
 export function showFile(bytes: Bytes, mime: Mime): string {
-  const file = new File(folder(), `${randomUUID()}.${mime.split('/')[1]}`);
-  file.create({ intermediates: true });
+  const file = passingFile(mime.slice(mime.indexOf('/') + 1));
+  file.create();
   file.write(bytes);
   return file.uri;
 }

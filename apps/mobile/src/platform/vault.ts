@@ -1,8 +1,22 @@
 import type { Vault } from '@asthma-diary/client/diary/openDiary';
-import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import { File, Paths } from 'expo-file-system';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { keystoreOptions } from './keystore';
 
+const ITEM = 'open-diary';
+
+/** iOS keeps the keychain when the app is deleted. This file goes with the app, and with its diaries. */
+const ownMark = () => new File(Paths.document, 'vault-in-use');
+
 export const vault: Vault = {
-  read: () => getItemAsync('open-diary', keystoreOptions),
-  write: (text) => setItemAsync('open-diary', text, keystoreOptions),
+  async read() {
+    if (ownMark().exists) return getItemAsync(ITEM, keystoreOptions);
+    await deleteItemAsync(ITEM, keystoreOptions);
+    return null;
+  },
+
+  async write(text) {
+    await setItemAsync(ITEM, text, keystoreOptions);
+    if (!ownMark().exists) ownMark().create();
+  },
 };

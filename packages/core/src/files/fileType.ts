@@ -21,6 +21,16 @@ export function typeOfContent(bytes: Uint8Array): FileType | undefined {
   return SIGNATURES.find(([, signature]) => signature.test(head))?.[0];
 }
 
+/** Its trailer names an encryption dictionary. No trailer is compressed, but one may stand anywhere. */
+export function isEncryptedPdf(bytes: Uint8Array): boolean {
+  const [slash, capitalE] = [0x2f, 0x45];
+  for (let at = bytes.indexOf(slash); at >= 0; at = bytes.indexOf(slash, at + 1)) {
+    if (bytes[at + 1] !== capitalE) continue;
+    if (/^\/Encrypt[\s<%]/.test(String.fromCharCode(...bytes.subarray(at, at + 9)))) return true;
+  }
+  return false;
+}
+
 const ENDINGS: [FileType, RegExp][] = [
   ['application/pdf', /\.pdf$/i],
   ['image/jpeg', /\.jpe?g$/i],

@@ -27,6 +27,11 @@ test('a maker’s own GTIN is kept as it is, and other codes are none of ours', 
     expect(readScan(text)).toBeUndefined();
 });
 
+test('an EAN is the same code without its leading zero', () => {
+  for (const text of ['0036000291452', '036000291452'])
+    expect(readScan(text)).toEqual({ code: { gtin: '00036000291452' } });
+});
+
 test('an impossible or uncertain expiry is left out', () => {
   for (const rest of ['17270231', '17271301', '21A1727013110B1728010110C', `21A172701311099${GS}`])
     expect(readScan(GTIN + rest)).toEqual({ code: { country: 'DE', code: '13832707' } });

@@ -81,7 +81,8 @@ function readIfa(text: string): Partial<ScannedPack> {
 
 function readAny(text: string): Partial<ScannedPack> {
   if (/^-\d{7,8}$/.test(text)) return { code: germanCode(text.slice(1)) };
-  if (/^\d{13,14}$/.test(text)) return { code: codeOfGtin(text) };
+  // Phones leave out an EAN's leading zero.
+  if (/^\d{12,14}$/.test(text)) return { code: codeOfGtin(text) };
   return text.startsWith('[)>') ? readIfa(text) : readGs1(text);
 }
 

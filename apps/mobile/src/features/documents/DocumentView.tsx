@@ -34,7 +34,14 @@ function Picture({ document: { title, mime }, bytes }: Props) {
     <Screen list title={title}>
       <Zoomable>
         {uri && (
-          <Image source={{ uri }} accessibilityLabel={title} resizeMode="contain" style={{ aspectRatio }} />
+          <Image
+            source={{ uri }}
+            accessibilityLabel={title}
+            resizeMode="contain"
+            // Android would decode it once, at the screen's size, and zooming would show no more detail.
+            resizeMethod="none"
+            style={{ aspectRatio }}
+          />
         )}
       </Zoomable>
     </Screen>

@@ -13,7 +13,8 @@ import { radius, themedStyles } from '@/ui/theme';
 import { useWording } from '@/ui/wording';
 import { askForCamera, CameraDeniedNotice } from './cameraAccess';
 
-const SETTINGS: BarcodeSettings = { barcodeTypes: ['datamatrix', 'code39', 'ean13'] };
+/** Android takes an EAN with a leading zero for a UPC-A. */
+const SETTINGS: BarcodeSettings = { barcodeTypes: ['datamatrix', 'code39', 'ean13', 'upc_a'] };
 
 /** `onPack` is called for every frame that shows a code. */
 export function Viewfinder({ onPack }: { onPack(pack: ScannedPack): void }) {
