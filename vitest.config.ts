@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['packages/*/src/**/*.test.ts', 'apps/server/src/**/*.test.ts', '{e2e,evaluate}/**/*.test.ts'],
     globalSetup: ['apps/server/src/testing/globalSetup.ts'],
+    // The default leaves a core free, which on two cores doubles the time.
+    maxWorkers: '100%',
     silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,

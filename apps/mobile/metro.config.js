@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { createProxyMiddleware } = require('http-proxy-middleware');
 
 const config = getDefaultConfig(__dirname);
+// Left to itself, Metro uses one of two cores.
+config.maxWorkers = Math.max(config.maxWorkers ?? 1, Math.min(availableParallelism(), 4));
+
 // SQLite runs as WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 
