@@ -7,16 +7,16 @@ import { Column, Inline } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props {
+export interface FoldProps {
   label: string;
   startsOpen?: boolean;
-  /** Keeps it open, so that an error inside is never hidden. */
+  /** It cannot be closed meanwhile. */
   heldOpen?: boolean;
   children: ReactNode;
 }
 
 /** Folds rare fields away. They stay mounted, so a form still checks them. */
-export function Fold({ label, startsOpen = false, heldOpen = false, children }: Props) {
+export function Fold({ label, startsOpen = false, heldOpen = false, children }: FoldProps) {
   const [opened, setOpened] = useState(startsOpen);
   if (heldOpen && !opened) setOpened(true);
   return (

@@ -36,6 +36,14 @@ const migrations = [
    END;`,
 ];
 
+const settings = [
+  // Deleted entries are overwritten in the file, not just unlinked.
+  'PRAGMA secure_delete = ON',
+  // Up to 32 MB. With the usual 2 MB, an import or a restore writes the same index pages over and over.
+  'PRAGMA cache_size = -32768',
+  'PRAGMA temp_store = MEMORY',
+].join(';');
+
 export class NewerDatabaseError extends Error {
   constructor() {
     super('This diary was written by a newer version of the app');
@@ -43,10 +51,7 @@ export class NewerDatabaseError extends Error {
 }
 
 export async function migrate(connection: SqlConnection): Promise<void> {
-  // Deleted entries are overwritten in the file, not just unlinked.
-  await connection.exec('PRAGMA secure_delete = ON');
-  // Up to 32 MB. With the usual 2 MB, an import or a restore writes the same index pages over and over.
-  await connection.exec('PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY');
+  await connection.exec(settings);
   const [row] = await connection.all<{ user_version: number }>('PRAGMA user_version', []);
   const applied = row?.user_version ?? 0;
   if (applied > migrations.length) throw new NewerDatabaseError();

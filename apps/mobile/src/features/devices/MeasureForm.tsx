@@ -8,7 +8,7 @@ import { createMeasurement } from '@asthma-diary/devices/measurement';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
-import { Fold } from '@/ui/Fold';
+import { FormFold } from '@/ui/form/FormFold';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { FormNote } from '@/ui/form/fields';
 import { goHome } from '@/ui/navigation';
@@ -88,10 +88,10 @@ export function MeasureForm({ setup }: { setup: Setup }) {
         {blows.length > 0 && <BlowList blows={blows} />}
       </MeasureStatus>
       {hasResult && (
-        <Fold label={wording.t('readings.details')} heldOpen={Boolean(form.formState.errors.note)}>
+        <FormFold label={wording.t('readings.details')} fields={['note']}>
           {isBlownInto(device.kind) && <RelieverChoice />}
           <FormNote />
-        </Fold>
+        </FormFold>
       )}
     </FormScreen>
   );

@@ -1,7 +1,7 @@
-import type { DiaryRecord, Kind } from '@asthma-diary/core/records/registry';
+import { type DiaryRecord, definitionOf, type Kind } from '@asthma-diary/core/records/registry';
 import { useLocalSearchParams } from 'expo-router';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { EmptyState } from '@/ui/EmptyState';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
@@ -23,9 +23,18 @@ export function GoneScreen() {
   );
 }
 
+/** A schema builds its parser at first use. That is done while the person types, rather than on Save. */
+function usePreparedSchema(kind: Kind) {
+  useEffect(() => {
+    const timer = setTimeout(() => definitionOf(kind).schema.safeParse({}), 100);
+    return () => clearTimeout(timer);
+  }, [kind]);
+}
+
 export function RecordEditor<K extends Kind>({ kind, children }: Props<K>) {
   const { t } = useWording();
   const { id } = useLocalSearchParams<{ id?: string }>();
+  usePreparedSchema(kind);
   const query = useSnapshot(
     [kind, id],
     // An old address may name another person's record, which the form would move to this one.

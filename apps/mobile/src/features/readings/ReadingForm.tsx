@@ -13,7 +13,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Button, SideBySide } from '@/ui/Button';
 import { Segmented } from '@/ui/choices';
 import { useToday } from '@/ui/clock';
-import { Fold } from '@/ui/Fold';
+import { FormFold } from '@/ui/form/FormFold';
 import { FormMoment } from '@/ui/form/FormMoment';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { FormNote, FormNumber } from '@/ui/form/fields';
@@ -63,7 +63,7 @@ function ReadingForm({ reading }: { reading?: StoredReading }) {
   const asked = useLocalSearchParams<{ type?: string }>().type;
   const [type, setType] = useState(reading?.type ?? readingTypes.find((known) => known === asked) ?? 'pef');
   const form = useReadingValues(reading);
-  const { errors, dirtyFields } = form.formState;
+  const { dirtyFields } = form.formState;
   const today = useToday();
   const when = useWatch({ control: form.control, name: 'when' });
   const date = when?.date || (reading ? dateOf(reading) : today);
@@ -132,10 +132,10 @@ function ReadingForm({ reading }: { reading?: StoredReading }) {
         />
       )}
       <FormMoment original={reading} />
-      <Fold
+      <FormFold
         label={t('readings.details')}
         startsOpen={Boolean(reading?.blows || reading?.reliever || reading?.note)}
-        heldOpen={Boolean(errors.second || errors.third || errors.note)}
+        fields={['second', 'third', 'note']}
       >
         {isBlown(type) && (
           <>
@@ -150,7 +150,7 @@ function ReadingForm({ reading }: { reading?: StoredReading }) {
           </>
         )}
         <FormNote />
-      </Fold>
+      </FormFold>
     </FormScreen>
   );
 }

@@ -17,7 +17,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Chips } from '@/ui/choices';
 import { useToday } from '@/ui/clock';
 import { Field } from '@/ui/Field';
-import { Fold } from '@/ui/Fold';
+import { FormFold } from '@/ui/form/FormFold';
 import { FormMoment } from '@/ui/form/FormMoment';
 import { FormScreen, Refusal } from '@/ui/form/FormScreen';
 import { FormChoice, FormNote } from '@/ui/form/fields';
@@ -70,7 +70,6 @@ function SymptomsForm({ entry }: { entry?: StoredSymptoms }) {
   const { t } = wording;
   const { store, personId } = useDiary();
   const form = useForm({ defaultValues: valuesOf(entry) });
-  const { errors } = form.formState;
   const today = useToday();
   const when = useWatch({ control: form.control, name: 'when' });
 
@@ -124,10 +123,10 @@ function SymptomsForm({ entry }: { entry?: StoredSymptoms }) {
       />
       <FurtherPuffsField date={when?.date || (entry ? dateOf(entry) : today)} />
       <FormMoment original={entry} />
-      <Fold
+      <FormFold
         label={t('symptoms.details')}
         startsOpen={Boolean(entry?.triggers || entry?.note)}
-        heldOpen={Boolean(errors.note)}
+        fields={['note']}
       >
         <Controller
           name="triggers"
@@ -143,7 +142,7 @@ function SymptomsForm({ entry }: { entry?: StoredSymptoms }) {
           )}
         />
         <FormNote />
-      </Fold>
+      </FormFold>
     </FormScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { type FieldValues, FormProvider, type Path, type UseFormReturn } from 'react-hook-form';
+import { type FieldValues, FormProvider, type Path, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Button, type ButtonLook } from '../Button';
 import { confirm } from '../confirm';
 import { ErrorText } from '../Field';
@@ -63,6 +63,10 @@ function useDiscardQuestion(isDirty: boolean) {
   });
 }
 
+function FormError<Values extends FieldValues>({ form }: { form: UseFormReturn<Values> }) {
+  return <ErrorText message={useFormState({ control: form.control }).errors.root?.message} />;
+}
+
 export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
   const {
     form,
@@ -79,7 +83,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
   const { t } = useWording();
   const owner = useOwner();
   const confirmDeletion = useConfirmDeletion();
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
   const saving = useRef(false);
   // Leaving waits for the render that lifts the question, or the navigator would still refuse.
   const [exit, setExit] = useState<() => void>();
@@ -118,7 +122,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>) {
       {...screen}
       footer={
         <>
-          <ErrorText message={errors.root?.message} />
+          <FormError form={form} />
           <Button
             look={saveLook}
             label={saveLabel ?? (owner ? t('family.saveFor', { name: owner.name }) : t('common.save'))}

@@ -16,7 +16,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useToday } from '@/ui/clock';
-import { Fold } from '@/ui/Fold';
+import { FormFold } from '@/ui/form/FormFold';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { FormChoice, FormDate, FormNumber, FormText } from '@/ui/form/fields';
 import { Loaded } from '@/ui/Loaded';
@@ -84,7 +84,6 @@ function MedicineForm({ stored, product }: Props) {
   const { store, personId } = useDiary();
   const today = useToday();
   const form = useMedicineValues({ stored, product });
-  const { errors } = form.formState;
   const [use, kind, expiry] = form.watch(['use', 'form', 'expiry']);
   const units = plainUnit(t(`medicines.unit.${kind}`), 1);
   const sizes =
@@ -198,10 +197,11 @@ function MedicineForm({ stored, product }: Props) {
         />
       )}
       {product?.expiry && expiryField}
-      <Fold
+      <FormFold
         label={t('medicines.field.more')}
         startsOpen={Boolean(stored?.regimen.weekdays ?? stored?.regimen.start ?? stored?.regimen.end)}
-        heldOpen={(kind === 'injection' && use !== 'asNeeded') || FOLDED.some((name) => errors[name])}
+        fields={FOLDED}
+        heldOpen={kind === 'injection' && use !== 'asNeeded'}
       >
         {use !== 'asNeeded' && <CourseFields />}
         {!stored && !product?.expiry && expiryField}
@@ -223,7 +223,7 @@ function MedicineForm({ stored, product }: Props) {
             optional
           />
         )}
-      </Fold>
+      </FormFold>
     </FormScreen>
   );
 }
