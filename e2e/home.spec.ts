@@ -63,3 +63,13 @@ test('a refused low value that was real leads to help, and its card can be dismi
   await tap(page, 'Dismiss');
   await expect(text(page, RED_CARD)).toBeHidden();
 });
+
+test('a new red card comes into view, though Home was scrolled down', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startDiary(page, 500);
+  await addReading(page, 300);
+  await button(page, 'Add reading').evaluate((element) => element.scrollIntoView());
+  await expect(page.getByRole('region', { name: /readings/ })).not.toBeInViewport();
+  await addReading(page, 200);
+  await expect(text(page, RED_CARD)).toBeInViewport();
+});

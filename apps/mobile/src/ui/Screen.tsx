@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setPageTitle } from '@/platform/page';
@@ -24,16 +24,32 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** For a screen whose child is a list that scrolls by itself. */
   list?: boolean;
+  /** Names the warning at the top. A new one is scrolled into view. */
+  warning?: string;
   children?: ReactNode;
 }
 
-export function Screen({ title, subtitle, top, action, footer, list, children }: ScreenProps) {
+/** Waits for the focus, since a browser cannot scroll a screen that lies behind a form. */
+function useScrollToWarning(warning?: string) {
+  const scroll = useRef<ScrollView>(null);
+  const shown = useRef(warning);
+  useFocusEffect(
+    useCallback(() => {
+      if (warning && warning !== shown.current) scroll.current?.scrollTo({ y: 0, animated: false });
+      shown.current = warning;
+    }, [warning]),
+  );
+  return scroll;
+}
+
+export function Screen({ title, subtitle, top, action, footer, list, warning, children }: ScreenProps) {
   const { t } = useWording();
   const styles = useStyles();
   const isLarge = useLargeText();
   const owner = useOwner();
   // Inside the tabs, the tab bar has already taken the bottom inset.
   const insets = useSafeAreaInsets();
+  const scroll = useScrollToWarning(warning);
   useFocusEffect(useCallback(() => setPageTitle(`${title} – ${t('common.appName')}`), [title, t]));
 
   return (
@@ -53,7 +69,7 @@ export function Screen({ title, subtitle, top, action, footer, list, children }:
         <Inline gap="xs" style={[styles.column, top ? styles.topHeader : styles.header]}>
           {!top && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
           <Inline spread wrap={top || isLarge} style={styles.titles}>
-            <View style={styles.title}>
+            <View style={[styles.title, !top && styles.smallTitle]}>
               <Text variant={top ? 'title' : 'section'} heading={1}>
                 {title}
               </Text>
@@ -72,7 +88,7 @@ export function Screen({ title, subtitle, top, action, footer, list, children }:
           {list ? (
             <View style={[styles.column, styles.fill]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={styles.scroll}>
+            <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" tabIndex={0} style={styles.scroll}>
               <Column style={[styles.column, styles.content, { paddingBottom: space.xxl + insets.bottom }]}>
                 {children}
               </Column>
@@ -102,6 +118,8 @@ const useStyles = themedStyles((colors) => ({
   switcher: { paddingHorizontal: space.l, paddingBottom: space.xs },
   titles: { flex: 1, rowGap: 0 },
   title: { flexShrink: 1 },
+  // Only a title of two lines is taller than the back button.
+  smallTitle: { paddingVertical: space.xs },
   content: { paddingHorizontal: space.l, paddingTop: space.xs },
   footer: { borderTopWidth: 1, borderColor: colors.divider },
   footerContent: { paddingHorizontal: space.l, paddingVertical: space.m },

@@ -80,6 +80,9 @@ const offers = (
   </>
 );
 
+const warningOf = ({ dangers, yellow, lastPeakFlow }: Today) =>
+  [...dangers.map(({ key }) => key), yellow && lastPeakFlow?.id].join('');
+
 export function HomeScreen() {
   const { t, format } = useWording();
   const date = useToday();
@@ -88,7 +91,13 @@ export function HomeScreen() {
   const dueIsRead = !useDue().isPending;
   const { person } = useDiary();
   return (
-    <Screen top title={t('common.today')} subtitle={format.date(date, 'long')} action={<EmergencyLink />}>
+    <Screen
+      top
+      title={t('common.today')}
+      subtitle={format.date(date, 'long')}
+      action={<EmergencyLink />}
+      warning={query.data && warningOf(query.data)}
+    >
       <Loaded query={query}>
         {(today) => (
           <>
