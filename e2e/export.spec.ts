@@ -38,6 +38,7 @@ test('check 10: the PDF lists 10 readings and 2 symptom entries with a chart, of
   }
   await openTab(page, 'Trends');
   await tap(page, 'Export');
+  await expect(field(page, 'From')).toHaveValue('2027-03-10');
   await choose(page, '30 days');
   await expect(text(page, '12 entries')).toBeVisible();
 

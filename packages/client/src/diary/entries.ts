@@ -1,7 +1,7 @@
 import type { EntryContext } from '@asthma-diary/core/history/describe';
 import { type Entry, entryKinds, isShown } from '@asthma-diary/core/history/entry';
 import type { DiaryRecord } from '@asthma-diary/core/records/registry';
-import { addDays, type DateRange, type LocalDate } from '@asthma-diary/core/time/dates';
+import { addDays, type DateRange, dateOfWallTime, type LocalDate } from '@asthma-diary/core/time/dates';
 import { dateOf, wallTimeOf } from '@asthma-diary/core/time/moment';
 import { together } from '../store/batch';
 import type { Reader } from '../store/reader';
@@ -29,6 +29,17 @@ export async function loadEntries(
 ): Promise<Entry[]> {
   const byKind = await Promise.all(entryKinds.map((kind) => reader.list(kind, { personId, range })));
   return (byKind.flat() as Entry[]).filter(isShown).sort((a, b) => wallTimeOf(a) - wallTimeOf(b));
+}
+
+/** The day of the person's oldest entry. */
+export async function loadFirstDay(reader: Reader, personId: string): Promise<LocalDate | undefined> {
+  const oldest =
+    'SELECT json_quote(min(time)) FROM records WHERE body IS NOT NULL AND kind = ? AND person_id = ?';
+  const times = await Promise.all(
+    entryKinds.map((kind) => reader.json<number | null>(oldest, [kind, personId])),
+  );
+  const known = times.filter((time) => typeof time === 'number');
+  return known.length > 0 ? dateOfWallTime(Math.min(...known)) : undefined;
 }
 
 export interface HistoryPage {

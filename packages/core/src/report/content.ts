@@ -48,3 +48,9 @@ export function rangeProblem({ from, to }: DateRange): 'reversed' | 'tooLong' | 
   if (to < from) return 'reversed';
   return yearsBetween(from, addDays(to, -1)) >= 1 ? 'tooLong' : undefined;
 }
+
+/** The last 90 days. A younger diary gets its own length, at least a week, so that its chart fills the page. */
+export function suggestedRange(today: LocalDate, firstDay?: LocalDate): DateRange {
+  const kept = firstDay ? dayCount({ from: firstDay, to: today }) : Number.POSITIVE_INFINITY;
+  return lastDays(Math.max(7, Math.min(90, kept)), today);
+}

@@ -1,9 +1,11 @@
+import { loadFirstDay } from '@asthma-diary/client/diary/entries';
 import { loadReport } from '@asthma-diary/client/report/loadReport';
 import {
   type ReportContent,
   type ReportTopic,
   rangeProblem,
   reportTopics,
+  suggestedRange,
 } from '@asthma-diary/core/report/content';
 import { type DateRange, dayCount, lastDays } from '@asthma-diary/core/time/dates';
 import { fileNameOf } from '@asthma-diary/exchange/export/fileName';
@@ -24,7 +26,7 @@ import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { CheckRow } from '@/ui/toggles';
 import { useWording } from '@/ui/wording';
-import { useDiary, useDiaryQuery } from '../diary/useDiary';
+import { useDiary, useDiaryQuery, useSnapshot } from '../diary/useDiary';
 import { PeriodPicker } from '../trends/PeriodPicker';
 import { PdfButtons } from './PdfButtons';
 
@@ -62,7 +64,11 @@ function Outcome({ range, topics }: { range: DateRange; topics: ReportTopic[] })
 export function ExportScreen() {
   const { t } = useWording();
   const today = useToday();
-  const [range, setRange] = useState(lastDays(90, today));
+  const suggested = useSnapshot(['suggested-range'], async ({ store, personId }) =>
+    suggestedRange(today, await loadFirstDay(store, personId)),
+  );
+  const [chosen, setRange] = useState<DateRange>();
+  const range = chosen ?? suggested.data ?? suggestedRange(today);
   const [leftOut, setLeftOut] = useState<ReportTopic[]>([]);
   const topics = reportTopics.filter((topic) => !leftOut.includes(topic));
   const incomplete = range.from < '1900' || range.to < '1900';
@@ -81,7 +87,10 @@ export function ExportScreen() {
   const { questions } = useDiary().person;
 
   return (
-    <Screen title={t('report.exportPdf')} footer={!error && <Outcome range={range} topics={topics} />}>
+    <Screen
+      title={t('report.exportPdf')}
+      footer={!error && !suggested.isPending && <Outcome range={range} topics={topics} />}
+    >
       <PeriodPicker
         days={range.to === today ? dayCount(range) : undefined}
         onChange={(days) => setRange(lastDays(days, today))}
