@@ -17,7 +17,8 @@ interface Props {
   tone?: keyof typeof tones;
   icon: IconShape;
   title: string;
-  body?: string;
+  /** Several are set apart, since each may wrap. */
+  body?: string | string[];
   /** One compact button, beside the text where it fits. */
   action?: ReactNode;
   /** Anything more, under the text. */
@@ -37,7 +38,11 @@ export function Notice({ tone = 'info', icon, title, body, action, children }: P
           {!isLarge && <Icon shape={icon} color={ink} />}
           <Column gap="xs" style={styles.texts}>
             <Text strong>{title}</Text>
-            {body && <Text variant="secondary">{body}</Text>}
+            {[...new Set([body || []].flat())].map((line) => (
+              <Text key={line} variant="secondary">
+                {line}
+              </Text>
+            ))}
           </Column>
         </Inline>
         {action && <View style={styles.action}>{action}</View>}

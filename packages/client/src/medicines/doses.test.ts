@@ -113,7 +113,7 @@ test('scenario 7: on Thursday, Monday’s missed dose is marked taken at 08:15',
   expect(wording.format.time(dose)).toBe('08:15');
   expect(describeEntry(dose, await loadEntryContext(phone.store, phone.personId), wording)).toMatchObject({
     title: 'Inhaler',
-    details: ['Due 08:00'],
+    details: ['Planned for 08:00'],
   });
   expect(
     await loadAccounts(phone.store, [inhaler.medicine], { from: '2027-03-01', to: '2027-03-04' }),

@@ -37,7 +37,7 @@ async function loadLog({ store, personId }: Diary, medicineId: string, range: Da
   return { lines: lines.sort((a, b) => b.at - a.at), context: await loadEntryContext(store, personId) };
 }
 
-export function DoseLog({ status: { medicine, regimen } }: { status: MedicineStatus }) {
+export function DoseLog({ status: { medicine, regimen, doses } }: { status: MedicineStatus }) {
   const wording = useWording();
   const { t, format } = wording;
   const today = useToday();
@@ -59,7 +59,12 @@ export function DoseLog({ status: { medicine, regimen } }: { status: MedicineSta
       <Loaded query={query}>
         {({ lines, context }) => (
           <RowGroup>
-            {lines.length === 0 && <Row color="muted" title={t('medicines.logEmpty')} />}
+            {lines.length === 0 && (
+              <Row
+                color="muted"
+                title={t(page === 0 && doses.length > 0 ? 'medicines.logOnlyToday' : 'medicines.logEmpty')}
+              />
+            )}
             {lines.map(({ occurrence, entry }) =>
               occurrence ? (
                 <Row

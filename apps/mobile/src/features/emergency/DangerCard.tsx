@@ -35,7 +35,7 @@ export function DangerCard({ dangers }: { dangers: Danger[] }) {
 
   return (
     <View role="alert">
-      <Notice tone="red" icon={Siren} title={t('emergency.card.title')} body={reasons.join('\n')}>
+      <Notice tone="red" icon={Siren} title={t('emergency.card.title')} body={reasons}>
         <StoredPlanButton />
         <SideBySide>
           <Button

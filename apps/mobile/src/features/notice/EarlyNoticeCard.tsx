@@ -19,7 +19,7 @@ export function EarlyNoticeCard({ facts }: { facts: Comparison[] }) {
     <Notice
       icon={Activity}
       title={t('notice.title')}
-      body={facts.map((fact) => describeComparison(fact, wording)).join('\n')}
+      body={facts.map((fact) => describeComparison(fact, wording))}
     >
       <SideBySide>
         <Button

@@ -99,7 +99,7 @@ export const en = {
       skipped: '{{when}} · skipped',
     },
     lastTaken: 'The time zone has changed. Last taken {{hours}} h ago.',
-    dueFor: 'Due {{when}}',
+    dueFor: 'Planned for {{when}}',
     purpose: { relief: 'For symptoms', beforeExercise: 'Before exercise', asNeeded: 'As needed' },
     takeNow: 'Record {{amount}}',
     recorded: '{{dose}} recorded',
@@ -114,6 +114,7 @@ export const en = {
   nextDose: 'Next dose',
   log: 'Dose history',
   logEmpty: 'No doses in this period',
+  logOnlyToday: 'No doses besides today’s',
   earlier: 'Show earlier',
   later: 'Show later',
   warning: {
@@ -253,7 +254,7 @@ export const de: typeof en = {
       skipped: '{{when}} · ausgelassen',
     },
     lastTaken: 'Die Zeitzone hat gewechselt. Zuletzt vor {{hours}} Std. genommen.',
-    dueFor: 'Fällig {{when}}',
+    dueFor: 'Geplant für {{when}}',
     purpose: { relief: 'Bei Beschwerden', beforeExercise: 'Vor dem Sport', asNeeded: 'Bei Bedarf' },
     takeNow: '{{amount}} eintragen',
     recorded: 'Eingetragen: {{dose}}',
@@ -268,6 +269,7 @@ export const de: typeof en = {
   nextDose: 'Nächste Einnahme',
   log: 'Einnahmen',
   logEmpty: 'Keine Einnahmen in diesem Zeitraum',
+  logOnlyToday: 'Keine Einnahmen außer den heutigen',
   earlier: 'Frühere anzeigen',
   later: 'Spätere anzeigen',
   warning: {
