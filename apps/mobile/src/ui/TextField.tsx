@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { memo, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps, useInputStyles } from './Field';
 import { Text } from './Text';
@@ -13,7 +13,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
 }
 
-export function TextField({
+/** Memoised, since Save tells every field of a form that it has no error. */
+export const TextField = memo(function TextField({
   label,
   hint,
   error,
@@ -62,7 +63,7 @@ export function TextField({
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {
