@@ -93,7 +93,7 @@ test('check 6: a reminder a minute ahead arrives, and its tap opens Add reading'
 }) => {
   await context.grantPermissions(['notifications']);
   await page.addInitScript(`window.Notification = class extends Notification {
-    constructor(...args) { super(...args); window.lastNotification = this; }
+    constructor(...args) { super(...args); window.lastNotification = this; this.shownAt = new Date(); }
   }`);
   await page.goto('/reminders');
   await expect(text(page, 'reminders come only while this page is open')).toBeVisible();
@@ -101,11 +101,14 @@ test('check 6: a reminder a minute ahead arrives, and its tap opens Add reading'
   await field(page, 'Time').fill('07:51');
   await tap(page, 'Save');
   await expect(page.getByRole('switch', { name: 'Reminder: 07:51 · Peak flow' })).toBeChecked();
-  await page.clock.runFor(1000);
   await tap(page, 'Back');
   await expect(button(page, 'Measure peak flow 07:51')).toBeVisible();
-  await page.clock.runFor(60_000);
-  await expect.poll(() => page.evaluate('window.lastNotification?.title')).toBe('Measure peak flow');
+  // In steps: one leap could pass the whole minute between two of the planner's reads.
+  await expect(async () => {
+    await page.clock.runFor(5000);
+    expect(await page.evaluate('window.lastNotification?.title')).toBe('Measure peak flow');
+  }).toPass({ intervals: [250] });
+  expect(await page.evaluate('lastNotification.shownAt.toTimeString()')).toMatch(/^07:51:00/);
   await page.evaluate(`lastNotification.dispatchEvent(new Event('click'))`);
   await expect(heading(page, 'Add reading')).toBeVisible();
 });
