@@ -107,7 +107,7 @@ test('check 6: a reminder a minute ahead arrives, and its tap opens Add reading'
   await expect(async () => {
     await page.clock.runFor(5000);
     expect(await page.evaluate('window.lastNotification?.title')).toBe('Measure peak flow');
-  }).toPass({ intervals: [250] });
+  }).toPass({ intervals: [250], timeout: 30_000 });
   expect(await page.evaluate('lastNotification.shownAt.toTimeString()')).toMatch(/^07:51:00/);
   await page.evaluate(`lastNotification.dispatchEvent(new Event('click'))`);
   await expect(heading(page, 'Add reading')).toBeVisible();
