@@ -10,5 +10,12 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...phone, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...phone,
+    launchOptions,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // Caching the whole app costs each test two seconds. Files that start from the cache allow it.
+    serviceWorkers: 'block',
+  },
 });

@@ -16,6 +16,8 @@ import {
 } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const NEW_PASSWORD = 'seven green umbrellas';
 
 async function openAccount(page) {

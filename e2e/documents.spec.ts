@@ -15,6 +15,8 @@ import {
 } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const PLAN = Buffer.from([...sampleFiles('en').values()][0]);
 
 async function pick(page, name: string, buffer: Buffer) {

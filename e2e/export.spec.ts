@@ -15,6 +15,8 @@ import {
 } from './support/steps';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('check 10: the PDF lists 10 readings and 2 symptom entries with a chart, offline too', async ({
   page,
   context,

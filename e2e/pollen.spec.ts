@@ -16,6 +16,8 @@ import {
 } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const HOUR = 3_600_000;
 const cell = (page, name) => page.getByRole('img', { name });
 

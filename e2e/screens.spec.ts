@@ -3,6 +3,8 @@ import { readdirSync } from 'node:fs';
 import { openSample } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const routes = readdirSync('apps/mobile/app', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx') && !/_layout|welcome/.test(file))
   .map((file) => `/${file.replaceAll('\\', '/').replace(/\(\w+\)\/|\/?index|\.tsx$/g, '')}`);

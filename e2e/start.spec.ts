@@ -14,6 +14,8 @@ import {
 } from './support/steps';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the emergency screen needs nothing, and a diary needs the disclaimer', async ({ page }) => {
   await page.goto('/');
   await tap(page, 'Emergency');
