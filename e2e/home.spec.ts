@@ -68,8 +68,13 @@ test('a new red card comes into view, though Home was scrolled down', async ({ p
   await page.setViewportSize({ width: 320, height: 568 });
   await startDiary(page, 500);
   await addReading(page, 300);
-  await button(page, 'Add reading').evaluate((element) => element.scrollIntoView());
-  await expect(page.getByRole('region', { name: /readings/ })).not.toBeInViewport();
+  const readings = page.getByRole('region', { name: /readings/ });
+  await expect(readings).toContainText('Yellow zone');
+  // The yellow card scrolls Home up as it arrives.
+  await expect(async () => {
+    await button(page, 'Add reading').evaluate((element) => element.scrollIntoView());
+    await expect(readings).not.toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
   await addReading(page, 200);
   await expect(text(page, RED_CARD)).toBeInViewport();
 });
