@@ -184,3 +184,15 @@ test('rule 8: only the word that the account was deleted wipes a device', async 
   await sync(survivor);
   expect(await values(await signedIn(forgotten))).toEqual([410]);
 });
+
+test('a sync that is asked for while a request is failing gets a try of its own', async () => {
+  const device = await signedUp();
+  device.beforeReply = async () => {
+    device.beforeReply = undefined;
+    await add(device, 400);
+    void sync(device);
+    throw new TypeError('cut off');
+  };
+  await sync(device);
+  expect(status(device)).toMatchObject({ state: 'synced', unsent: 0 });
+});

@@ -34,27 +34,32 @@ export function startAutoSync(store: Store, auth: Auth, random: () => number) {
     if (!stopped) timer = setTimeout(syncNow, delay);
   }
 
-  async function run(): Promise<void> {
-    clearTimeout(timer);
-    let state: SyncStatus['state'] = 'synced';
-    let delay = DELAY_MS.whileOpen;
+  /** How it went, and how long to wait before the next. */
+  async function attempt(): Promise<{ state: SyncStatus['state']; delay: number }> {
     try {
-      do {
-        askedAgain = false;
-        await syncFully(store, auth.call, (downloaded) => status.setState({ downloaded }));
-      } while (askedAgain && !stopped);
+      await syncFully(store, auth.call, (downloaded) => status.setState({ downloaded }));
       failures = 0;
+      return { state: 'synced', delay: DELAY_MS.whileOpen };
     } catch (error) {
-      state = stateAfter(error);
       // The spread keeps all devices from returning at once after an outage.
       const backoff =
         Math.min(DELAY_MS.longestRetry, DELAY_MS.firstRetry * 2 ** failures++) * (0.5 + random() / 2);
-      delay = Math.max(backoff, error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0);
+      const delay = Math.max(backoff, error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0);
+      return { state: stateAfter(error), delay };
     }
+  }
+
+  async function run(): Promise<void> {
+    clearTimeout(timer);
+    askedAgain = false;
+    const { state, delay } = await attempt();
     const counts = await countOutbox(store).catch(() => ({}));
+    const goesOn = !stopped && !auth.signIn()?.ended;
+    // Also after a failure: the network may have come back since that request left.
+    if (askedAgain && goesOn) return run();
     running = undefined;
     status.setState({ ...counts, state, downloaded: undefined });
-    if (!auth.signIn()?.ended) schedule(askedAgain ? DELAY_MS.afterSave : delay);
+    if (goesOn) schedule(delay);
   }
 
   /** Never rejects: the status tells how it went. */
