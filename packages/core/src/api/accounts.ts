@@ -23,8 +23,8 @@ const device = z.string().regex(/^[^\p{Cc}\p{Cs}]{1,60}$/u);
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 const sessionSchema = z.object({ accountId: idSchema, email: z.string(), tokens: tokensSchema });
 const done = z.object({});
-/** A password takes a hash and several queries. A busy server finishes them even if the client has given up. */
-const PASSWORD_TIMEOUT_MS = 60_000;
+/** A password or token takes several queries, which a busy server finishes even if the client has given up. */
+const CREDENTIALS_TIMEOUT_MS = 60_000;
 
 export type Tokens = z.infer<typeof tokensSchema>;
 export type Session = z.infer<typeof sessionSchema>;
@@ -42,7 +42,7 @@ export const accountsApi = {
       consentVersion: z.literal(CONSENT_VERSION),
     }),
     reply: sessionSchema,
-    timeoutMs: PASSWORD_TIMEOUT_MS,
+    timeoutMs: CREDENTIALS_TIMEOUT_MS,
   },
   signIn: {
     method: 'POST',
@@ -51,7 +51,7 @@ export const accountsApi = {
     signedIn: false,
     body: z.object({ email: emailSchema, password, device }),
     reply: sessionSchema,
-    timeoutMs: PASSWORD_TIMEOUT_MS,
+    timeoutMs: CREDENTIALS_TIMEOUT_MS,
   },
   refresh: {
     method: 'POST',
@@ -60,6 +60,7 @@ export const accountsApi = {
     signedIn: false,
     body: z.object({ accountId: idSchema, refreshToken: token }),
     reply: tokensSchema,
+    timeoutMs: CREDENTIALS_TIMEOUT_MS,
   },
   requestReset: {
     method: 'POST',
@@ -76,7 +77,7 @@ export const accountsApi = {
     signedIn: false,
     body: z.object({ token, password: newPassword }),
     reply: done,
-    timeoutMs: PASSWORD_TIMEOUT_MS,
+    timeoutMs: CREDENTIALS_TIMEOUT_MS,
   },
   signOut: {
     method: 'POST',
@@ -92,7 +93,7 @@ export const accountsApi = {
     signedIn: true,
     body: z.object({ current: password, password: newPassword }),
     reply: done,
-    timeoutMs: PASSWORD_TIMEOUT_MS,
+    timeoutMs: CREDENTIALS_TIMEOUT_MS,
   },
   listSignIns: {
     method: 'GET',
@@ -120,6 +121,6 @@ export const accountsApi = {
     signedIn: true,
     body: z.object({ password }),
     reply: done,
-    timeoutMs: PASSWORD_TIMEOUT_MS,
+    timeoutMs: CREDENTIALS_TIMEOUT_MS,
   },
 } as const satisfies Record<string, Endpoint>;
